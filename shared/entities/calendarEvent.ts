@@ -1,0 +1,15 @@
+import * as z from 'zod/mini';
+import { amountField, currencyField, dayField, idField, textField } from './fields';
+
+/** No notification id is kept: a reminder's id follows from the event's id and the day. */
+export const calendarEventSchema = z.object({
+  id: idField,
+  title: textField,
+  amount: z.nullable(amountField),
+  currency: currencyField,
+  dueDate: dayField,
+  repeat: z.enum(['none', 'monthly', 'yearly']),
+  remind: z.boolean(),
+});
+
+export type CalendarEvent = z.infer<typeof calendarEventSchema>;
