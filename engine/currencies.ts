@@ -8,3 +8,8 @@ const WORLD_CURRENCIES =
 export const currencyCodes: readonly string[] = [
   ...new Set([...profiles.countries.map((country) => country.currency), ...WORLD_CURRENCIES]),
 ].sort();
+
+/** An ISO currency code starts with the code of its issuer: CH for CHF, EU for the euro. */
+export function issuerOf(currency: string): string {
+  return currency.slice(0, 2);
+}
