@@ -17,6 +17,7 @@ export type UpcomingChange = { from: string; source: string } & (
 /** Rates are percentages and days are YYYY-MM-DD. docs/countries.md describes each field. */
 export interface CountryProfile {
   code: string;
+  iso3: string;
   name: string;
   currency: string;
   vatStandard: number;
