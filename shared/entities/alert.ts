@@ -5,8 +5,6 @@ export const alertSchema = z.object({
   id: idField,
   from: currencyField,
   to: currencyField,
-  /** An alert keeps to one bank, as the two can lie on either side of a threshold. */
-  source: z.enum(['ECB', 'BNR']),
   direction: z.enum(['above', 'below']),
   threshold: positiveField,
   active: z.boolean(),
