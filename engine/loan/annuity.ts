@@ -1,3 +1,4 @@
+import { roundFraction } from '../fraction';
 import { MILLIONTHS, mulDivRound } from '../money';
 
 /** A yearly rate in millionths, divided by this, is the monthly rate. */
@@ -10,9 +11,7 @@ const ESTIMATE_ERROR = 2 ** -46;
 function exactAnnuity(principal: number, rate: number, months: number): number {
   const grown = BigInt(MONTHLY_DIVISOR + rate) ** BigInt(months);
   const flat = BigInt(MONTHLY_DIVISOR) ** BigInt(months);
-  const numerator = BigInt(principal) * BigInt(rate) * grown;
-  const denominator = BigInt(MONTHLY_DIVISOR) * (grown - flat);
-  return Number((2n * numerator + denominator) / (2n * denominator));
+  return roundFraction(BigInt(principal) * BigInt(rate) * grown, BigInt(MONTHLY_DIVISOR) * (grown - flat));
 }
 
 /** P·r ÷ (1 − (1 + r)^−n) in cents, rounded half up, for a yearly rate in millionths. */

@@ -44,3 +44,25 @@ export function exactLoan(input) {
     schedule,
   };
 }
+
+/** Month by month, in a unit so small that every division of 50 years comes out whole. */
+export function exactSavings(input) {
+  const years = BigInt(input.years);
+  const cent = (12_000_000n ** 12n * 1_000_000n) ** years;
+  const [deposit, allowance] = [cents(input.monthly) * cent, cents(input.allowance) * cent];
+  let paidIn = cents(input.initial) * cent;
+  let [balance, taxPaid] = [paidIn, 0n];
+  for (let year = 0; year < input.years; year++) {
+    let interest = 0n;
+    for (let month = 0; month < 12; month++) {
+      const earning = { simple: paidIn, yearly: balance, monthly: balance + interest }[input.compounding];
+      interest += (earning * millionths(input.annualRatePct)) / 12_000_000n;
+      paidIn += deposit;
+      balance += deposit;
+    }
+    const tax = interest > allowance ? ((interest - allowance) * millionths(input.taxPct)) / 1_000_000n : 0n;
+    balance += interest - tax;
+    taxPaid += tax;
+  }
+  return { net: units(halfUp(balance, cent)), taxPaid: units(halfUp(taxPaid, cent)) };
+}
