@@ -14,8 +14,8 @@ export interface ScheduleYear extends Omit<ScheduleRow, 'month'> {
   rows: ScheduleRow[];
 }
 
-function total(rows: ScheduleRow[], column: 'payment' | 'interest' | 'principal'): number {
-  return fromCents(rows.reduce((cents, row) => cents + toCents(row[column]), 0));
+export function totalCents(rows: ScheduleRow[], column: 'payment' | 'interest' | 'principal'): number {
+  return rows.reduce((cents, row) => cents + toCents(row[column]), 0);
 }
 
 /** Folds a schedule into years of twelve rows, counted from 1, each with its sums and closing balance. */
@@ -26,9 +26,9 @@ export function scheduleByYear({ schedule }: { schedule: readonly ScheduleRow[] 
     const rows = schedule.slice(index * 12, (index + 1) * 12);
     return {
       year: index + 1,
-      payment: total(rows, 'payment'),
-      interest: total(rows, 'interest'),
-      principal: total(rows, 'principal'),
+      payment: fromCents(totalCents(rows, 'payment')),
+      interest: fromCents(totalCents(rows, 'interest')),
+      principal: fromCents(totalCents(rows, 'principal')),
       balance: rows.at(-1)?.balance ?? 0,
       rows,
     };

@@ -1,0 +1,4 @@
+export * from './billSplit';
+export * from './discount';
+export * from './margin';
+export * from './unitPrice';
