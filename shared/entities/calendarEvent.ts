@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { REPEATS } from '@/engine/calendar';
 import { amountField, currencyField, dayField, idField, textField } from './fields';
 
 /** No notification id is kept: a reminder's id follows from the event's id and the day. */
@@ -8,7 +9,7 @@ export const calendarEventSchema = z.object({
   amount: z.nullable(amountField),
   currency: currencyField,
   dueDate: dayField,
-  repeat: z.enum(['none', 'monthly', 'yearly']),
+  repeat: z.enum(REPEATS),
   remind: z.boolean(),
 });
 
