@@ -1,15 +1,18 @@
 import * as z from 'zod/mini';
 import { MAX_RESULT } from '@/engine/limits';
+import { categoryFitsKind, ITEM_CATEGORIES, ITEM_KINDS } from '@/engine/netWorth/categories';
 import { amountField, currencyField, dayField, idField, textField } from './fields';
 
-export const netWorthItemSchema = z.object({
-  id: idField,
-  kind: z.enum(['asset', 'liability']),
-  category: textField,
-  name: textField,
-  value: amountField,
-  currency: currencyField,
-});
+export const netWorthItemSchema = z
+  .object({
+    id: idField,
+    kind: z.enum(ITEM_KINDS),
+    category: z.enum([...ITEM_CATEGORIES.asset, ...ITEM_CATEGORIES.liability]),
+    name: textField,
+    value: amountField,
+    currency: currencyField,
+  })
+  .check(z.refine(categoryFitsKind, { path: ['category'] }));
 
 export const netWorthSnapshotSchema = z.object({
   date: dayField,

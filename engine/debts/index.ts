@@ -1,0 +1,3 @@
+export * from './debtPlans';
+export * from './debtsOwed';
+export type { DebtPlan } from './payOff';

@@ -1,0 +1,3 @@
+export * from './categories';
+export { type NetWorth, netWorth } from './netWorth';
+export * from './snapshots';
