@@ -1,8 +1,12 @@
 import type { Wiring } from '@/shared/config/wiring';
 
+import { standinIndicators } from './standinIndicators';
+import { standinQuotes } from './standinQuotes';
 import { standinRates } from './standinRates';
 
 export const wiring: Wiring = {
   rates: { ECB: standinRates('ECB'), BNR: standinRates('BNR') },
+  indicators: standinIndicators,
+  quotes: standinQuotes,
   AdSlot: null,
 };

@@ -49,6 +49,17 @@ function byYear(points: readonly YearValue[]): Map<number, number> {
   return new Map(publishedValues(points).map(({ year, value }) => [year, value]));
 }
 
+/** Every year from the first with a value to the last, oldest first, so that a gap shows as one. */
+export function everyYear(points: readonly YearValue[]): YearValue[] {
+  const values = byYear(points.filter(({ year }) => isYear(year)));
+  const first = Math.min(...values.keys());
+  const length = values.size === 0 ? 0 : Math.max(...values.keys()) - first + 1;
+  return Array.from({ length }, (_, index) => ({
+    year: first + index,
+    value: values.get(first + index) ?? null,
+  }));
+}
+
 /** A year's rate compares it with the year before, so the earlier year's own rate does not count. */
 export function inflation({
   amount,

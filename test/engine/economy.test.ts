@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { inflation, isFailure, publicDebt, publishedValues } from '@/engine';
+import { everyYear, inflation, isFailure, publicDebt, publishedValues } from '@/engine';
 import { anyAmount } from '../support/arbitraries';
 import { expectSane } from '../support/sane';
 
@@ -97,4 +97,13 @@ describe('publicDebt', () => {
       }),
     );
   });
+});
+
+test('everyYear sorts a series, trims its empty ends and marks its gaps', () => {
+  const scattered = [
+    { year: 2019, value: null },
+    ...from2020(1, null, null, 0, null).filter(({ year }) => year !== 2021),
+  ];
+  expect(everyYear(scattered.reverse())).toEqual(from2020(1, null, null, 0));
+  expect(everyYear(from2020(null))).toEqual([]);
 });
