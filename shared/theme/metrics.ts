@@ -1,4 +1,14 @@
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, page: 40 } as const;
+export const space = {
+  none: 0,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+  section: 32,
+  page: 40,
+} as const;
 
 export const radius = { unit: 8, iconButton: 12, control: 16, card: 20, hero: 24, pill: 999 } as const;
 

@@ -10,6 +10,7 @@ export type Weight = keyof typeof fontFamily;
 
 export const typeScale = {
   figure: { fontSize: 40, lineHeight: 48, fontFamily: fontFamily.semibold },
+  figureMedium: { fontSize: 32, lineHeight: 40, fontFamily: fontFamily.semibold },
   figureSmall: { fontSize: 24, lineHeight: 30, fontFamily: fontFamily.semibold },
   display: { fontSize: 28, lineHeight: 34, fontFamily: fontFamily.bold },
   title: { fontSize: 20, lineHeight: 26, fontFamily: fontFamily.semibold },
@@ -25,4 +26,4 @@ export type TextVariant = keyof typeof typeScale;
 export const TABULAR_TRACKING = -0.03;
 
 /** How far text follows the system's text size. */
-export const maxTextScale = { text: 2, figure: 1.3 } as const;
+export const maxTextScale = { text: 2, large: 1.3 } as const;

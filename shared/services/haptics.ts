@@ -1,0 +1,7 @@
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+
+export const haptics = {
+  select: (): void => void selectionAsync(),
+  success: (): void => void notificationAsync(NotificationFeedbackType.Success),
+  warning: (): void => void notificationAsync(NotificationFeedbackType.Warning),
+};
