@@ -1,4 +1,4 @@
-import { bandOf, type Bracket, bracketSteps, excess, marginalCharge, percent, total } from '../brackets';
+import { bandOf, type Bracket, bracketSteps, excess, percent, total } from '../brackets';
 import { entryFor } from '../options';
 import { AVERAGE_MONTH } from '../payslip';
 import { nearestCent } from '../rounding';
