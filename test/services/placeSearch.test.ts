@@ -3,7 +3,7 @@ import { countries, currencyCodes } from '@/engine';
 import { translatorFor } from '@/shared/i18n/i18n';
 import { LANGUAGES } from '@/shared/i18n/languages';
 import { countryName, currencyName } from '@/shared/i18n/places';
-import { findCountries, findCurrencies } from '@/shared/services/places';
+import { findCountries, findCurrencies } from '@/shared/services/places/find';
 
 /** The name with one letter dropped, doubled, replaced, or swapped with the next. */
 function typosOf(name) {
@@ -115,4 +115,10 @@ test('any text gives a list with no repeats', () => {
       expect(new Set(found).size).toBe(found.length);
     }),
   );
+});
+
+test('suggestions lead the whole list, and leave a search alone', () => {
+  expect(findCountries('en', '', ['RO', 'DE', 'RO']).slice(0, 3)).toEqual(['RO', 'DE', 'AL']);
+  expect(findCountries('en', '', ['RO'])).toHaveLength(countries.length);
+  expect(findCountries('en', 'malta', ['RO'])).toEqual(['MT']);
 });

@@ -6,8 +6,11 @@ import { createNameSearch, type Named, type NameSearch } from './nameSearch';
 
 type NameOf = (t: Translate, code: string) => string;
 
-/** The codes that match, best first. An empty query gives them all, by name in that language. */
-type Find = (language: Language, query: string) => readonly string[];
+/** The codes that match, best first. An empty query gives the suggested ones, then the rest by name. */
+type Find = (language: Language, query: string, suggested?: readonly string[]) => string[];
+
+/** Those that people most often think in, beside their country's own. */
+export const MAJOR_CURRENCIES = ['EUR', 'GBP', 'CHF', 'USD'];
 
 function inEveryLanguage(nameOf: NameOf, code: string): string[] {
   return LANGUAGES.map((language) => nameOf(translatorFor(language), code));
@@ -41,10 +44,10 @@ function finder(codes: readonly string[], nameOf: NameOf, otherNamesOf: (code: s
       .sort((a, b) => collator.compare(a.name, b.name));
   }
 
-  return (language, typed) => {
+  return (language, typed, suggested = []) => {
     const list = (lists[language] ??= sortedIn(language));
     const query = typed.trim();
-    if (query === '') return list.map(({ code }) => code);
+    if (query === '') return [...new Set([...suggested, ...list.map(({ code }) => code)])];
     return (searches[language] ??= createNameSearch(list, otherNamesOf))(query);
   };
 }

@@ -1,0 +1,6 @@
+import { type CountryProfile, countryProfile } from '@/engine/countries';
+import { today } from '@/shared/services/clock';
+
+export function profileToday(code: string): CountryProfile {
+  return countryProfile({ code, day: today() });
+}
