@@ -45,7 +45,7 @@ interface RateInput extends Pair {
 type FoundRate = Pick<ExchangeRate, 'source' | 'date'> & { ratio: Ratio };
 
 /** The BNR's four decimals leave these three or four significant digits. */
-const COARSE_AT_BNR = ['RSD', 'UAH', 'EGP', 'RUB', 'IDR'];
+const COARSE_AT_BNR = ['RSD', 'UAH', 'EGP', 'IDR', 'INR', 'PHP', 'RUB', 'TRY'];
 
 export function exchangeRate(input: RateInput): Outcome<ExchangeRate, NoRateReason> {
   const found = findRate(input);
