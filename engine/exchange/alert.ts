@@ -1,6 +1,4 @@
-import { isFailure } from '../failure';
-import { type Pair, pairSource, type RateTables } from './banks';
-import { type ExchangeRate, exchangeRate } from './convert';
+import { type Bank, bankRatio, type Pair, pairBank, type RateTables, ratioValue } from './banks';
 
 interface AlertInput {
   direction: 'above' | 'below';
@@ -9,10 +7,18 @@ interface AlertInput {
   rate: number;
 }
 
+export interface AlertRate {
+  rate: number;
+  source: Bank;
+  date: string;
+}
+
 /** The rate that an alert watches. It is never the other bank's, as a switch could look like a crossing. */
-export function alertRate(input: Pair & { tables: RateTables }): ExchangeRate | null {
-  const quote = exchangeRate(input);
-  return isFailure(quote) || quote.source !== pairSource(input) ? null : quote;
+export function alertRate(input: Pair & { tables: RateTables }): AlertRate | null {
+  const source = pairBank(input);
+  const day = source && input.tables[source];
+  const ratio = day && bankRatio(input, source, day);
+  return ratio ? { rate: ratioValue(ratio), source, date: day.date } : null;
 }
 
 /** An alert fires once the rate is strictly past its threshold, and is armed again once it is strictly back. */

@@ -53,6 +53,12 @@ export function pairSource({ from, to }: Pair): Bank | 'fixed' | null {
   return FROM_BNR.includes(from) || FROM_BNR.includes(to) ? 'BNR' : 'ECB';
 }
 
+/** The bank that sets a pair's rate. Without one the rate never moves, so it has no chart or alert. */
+export function pairBank(pair: Pair): Bank | null {
+  const source = pairSource(pair);
+  return source === 'fixed' ? null : source;
+}
+
 /** The part of a pair's rate that no bank sets. It is 1 unless one side is pegged. */
 export function pegRatio({ from, to }: Pair): Ratio {
   const perAnchor = (currency: string): bigint => scaled(currency === PEG.currency ? PEG.perEuro : 1);

@@ -4,6 +4,7 @@ export {
   BANKS,
   isQuote,
   type Pair,
+  pairBank,
   pairSource,
   PEG,
   type RateDay,

@@ -13,3 +13,10 @@ export async function cachedRates(): Promise<RateTables> {
   const [ECB, BNR] = await Promise.all([latestRatesFeed.read('ECB'), latestRatesFeed.read('BNR')]);
   return { ECB, BNR };
 }
+
+/** Calls `listener` after each good reply from a bank, whoever asked for it. Returns the way to stop. */
+export function onNewRates(listener: () => void): () => void {
+  return latestRatesFeed.store.subscribe((now, before) => {
+    if (BANKS.some((bank) => now[bank]?.confirmed && now[bank].saved !== before[bank]?.saved)) listener();
+  });
+}
