@@ -49,11 +49,14 @@ async function fetchValues(countryUrl: string, name: keyof typeof SERIES, query:
 /** From source 20, Quarterly Public Sector Debt. Its ready total counts different liabilities in each country. */
 async function fetchGeneralDebt(countryUrl: string): Promise<Values> {
   const query = `source=20&format=json&date=${FIRST_DEBT_YEAR}Q1:${new Date().getFullYear()}Q4&per_page=1000`;
-  const [securities, loans, deposits] = await Promise.all([
+  const requests = [
     fetchValues(countryUrl, 'securities', query),
     fetchValues(countryUrl, 'loans', query),
     fetchValues(countryUrl, 'deposits', query),
-  ]);
+  ] as const;
+  // Waiting for all three keeps a Retry from overlapping those still under way.
+  await Promise.allSettled(requests);
+  const [securities, loans, deposits] = await Promise.all(requests);
   const points = publicDebt({
     securities: securities.points,
     loans: loans.points,
