@@ -1,5 +1,6 @@
 import { currencyCodes } from '../currencies';
 import { isFailure, type Outcome, outOfRange, RESULT_TOO_LARGE } from '../failure';
+import { roundFraction } from '../fraction';
 import { isBetween, MAX_RESULT } from '../limits';
 import { fromCents, toCents } from '../money';
 import {
@@ -59,8 +60,8 @@ export function convertCurrency(input: RateInput & { amount: number }): Outcome<
   if (isFailure(found)) return found;
 
   const { numerator, denominator } = found.ratio;
-  const cents = (2n * BigInt(toCents(Math.abs(amount))) * numerator + denominator) / (2n * denominator);
-  const converted = fromCents(Math.sign(amount) * Number(cents));
+  const cents = roundFraction(BigInt(toCents(Math.abs(amount))) * numerator, denominator);
+  const converted = fromCents(Math.sign(amount) * cents);
   return Math.abs(converted) > MAX_RESULT ? RESULT_TOO_LARGE : { ...describe(input, found), converted };
 }
 
