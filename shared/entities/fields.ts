@@ -4,7 +4,7 @@ import { MAX_AMOUNT, MAX_PERCENT } from '@/engine/limits';
 import { roundToCent } from '@/engine/money';
 import { MAX_TEXT_LENGTH } from './limits';
 
-export const textField = z.string().check(z.maxLength(MAX_TEXT_LENGTH), z.regex(/\S/));
+export const textField = z.string().check(z.maxLength(MAX_TEXT_LENGTH), z.regex(/\S/, 'blank'));
 
 export const idField = textField;
 
@@ -14,7 +14,9 @@ export const currencyField = z.enum(currencyCodes);
 export const priceField = z.number().check(z.gte(0), z.lte(MAX_AMOUNT));
 
 /** A sum of money, in whole cents. */
-export const amountField = priceField.check(z.refine((amount) => roundToCent(amount) === amount));
+export const amountField = priceField.check(
+  z.refine((amount) => roundToCent(amount) === amount, 'tooManyDecimals'),
+);
 
 /** An exchange rate or a quantity. */
 export const positiveField = z.number().check(z.gt(0), z.lte(MAX_AMOUNT));
@@ -23,7 +25,7 @@ export const positiveField = z.number().check(z.gt(0), z.lte(MAX_AMOUNT));
 export const percentField = z.number().check(
   z.gte(0),
   z.lte(MAX_PERCENT),
-  z.refine((percent) => Number(percent.toFixed(4)) === percent),
+  z.refine((percent) => Number(percent.toFixed(4)) === percent, 'tooManyDecimals'),
 );
 
 /** A day that the calendar has, as `YYYY-MM-DD`. */

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { MAX_DATA_BYTES } from '@/shared/entities/limits';
 import { emptyData, type PersonalData } from '@/shared/entities/personalData';
 import { byteLength } from '@/shared/services/storage/byteLength';
-import { clearCaches } from '@/shared/services/storage/cache';
+import { forgetCaches, removeStoredCaches } from '@/shared/services/storage/cache';
 import { checkChange } from '@/shared/services/storage/checkChange';
 import { DATA_KEY, readDocument, writeDocument } from '@/shared/services/storage/document';
 import { enqueue } from '@/shared/services/storage/queue';
@@ -93,8 +93,9 @@ export function changeData(change: (data: PersonalData) => PersonalData): Promis
 /** Empties the store. The entries go last, so that no stop halfway shows First run over leftovers. */
 export function eraseData(): Promise<void> {
   return enqueue(async () => {
-    await clearCaches();
+    await removeStoredCaches();
     await AsyncStorage.removeItem(DATA_KEY);
+    forgetCaches();
     show(firstRunData(), null);
   });
 }

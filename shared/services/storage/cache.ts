@@ -54,15 +54,14 @@ export async function readCache<Value>(name: string, schema: z.ZodMiniType<Value
   }
 }
 
-function forgetInMemory(): void {
-  generation += 1;
-  listeners.forEach((listener) => listener());
-}
-
-/** A step of Delete all, which holds the queue. Also drops whatever arrives while the keys are removed. */
-export async function clearCaches(): Promise<void> {
-  forgetInMemory();
+/** The first step of Delete all, which holds the queue. */
+export async function removeStoredCaches(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-  forgetInMemory();
+}
+
+/** Its last step: clears memory, and voids every read, write and request that is still under way. */
+export function forgetCaches(): void {
+  generation += 1;
+  listeners.forEach((listener) => listener());
 }
