@@ -1,7 +1,25 @@
 import { isFailure, type Outcome } from './failure';
-import { loan, type LoanInput, type LoanResult } from './loan';
+import { loan, type LoanInput, type LoanResult, type ScheduleRow } from './loan';
 import { roundToCent } from './money';
-import { solveForce, toAprPct } from './rateSolver';
+import { solveGrowth, toEffectivePct, type Growth, type Valuation } from './rateSolver';
+
+interface Rows {
+  schedule: readonly ScheduleRow[];
+  monthlyFees: number;
+}
+
+function valueOfRows({ schedule, monthlyFees }: Rows, growth: Growth): Valuation {
+  let discount = 1;
+  let value = 0;
+  let weighted = 0;
+  for (const { month, payment } of schedule) {
+    discount /= growth;
+    const worth = (payment + monthlyFees) * discount;
+    value += worth;
+    weighted += worth * month;
+  }
+  return { value, weighted };
+}
 
 /**
  * The APR of a loan whose schedule is already built. Null when there is none: the upfront fees take
@@ -12,22 +30,7 @@ export function aprOfSchedule(
   { schedule }: LoanResult,
 ): number | null {
   const credit = roundToCent(principal) - roundToCent(upfrontFees);
-  if (credit <= 0) return null;
-
-  const force = solveForce(credit, (trial) => {
-    const monthlyDiscount = Math.exp(-trial);
-    let discount = 1;
-    let value = 0;
-    let weighted = 0;
-    for (const { month, payment } of schedule) {
-      discount *= monthlyDiscount;
-      const worth = (payment + monthlyFees) * discount;
-      value += worth;
-      weighted += worth * month;
-    }
-    return { value, weighted };
-  });
-  return toAprPct(force);
+  return credit > 0 ? toEffectivePct(solveGrowth(credit, { schedule, monthlyFees }, valueOfRows)) : null;
 }
 
 /** The annual percentage rate of charge by the EU formula, over the loan's rows and fees. */

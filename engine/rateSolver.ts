@@ -1,48 +1,43 @@
-import { MAX_RESULT } from './limits';
-
-/**
- * Rates are solved as a force of interest, ln(1 + monthly rate). It is defined for every rate above
- * −100%, and the logarithm of a present value is convex and almost straight in it.
- */
-export type Force = number;
+/** What 1 grows to in a month: 1 + the monthly rate. */
+export type Growth = number;
 
 export interface Valuation {
   /** What the payments are worth in month 0. */
   value: number;
-  /** The sum of each payment's worth times its month: the slope of `value`, without its sign. */
+  /** The sum of each payment's worth times its month, which gives the slope of `value`. */
   weighted: number;
 }
 
-/** The error left after a step is about its square, so this gives the yearly rate to 0.000001 points. */
-const LAST_STEP = 1e-6;
+/** After a step this small, the yearly rate is out by 0.000001 points over 4 years and 0.00001 over 50. */
+const SETTLED_FROM = 0.99999;
+const SETTLED_TO = 1.00001;
 const MAX_STEPS = 100;
 
+/** Above this the APR passes a trillion percent, and its digits mean nothing. */
+const MAX_GROWTH = 7;
+
 /**
- * Finds the force at which payments are worth `credit`, by Newton's method on the logarithm of their
- * value. That converges for any rate, in three steps for an everyday contract. The credit and the sum of
- * the payments must be above 0, and no payment may be negative or fall before month 1.
+ * Finds the growth at which payments are worth `credit`. This is Newton's method on the logarithms of
+ * value and growth, where the curve is convex and almost straight, so it converges for any rate. The
+ * credit and the sum of the payments must be above 0, and no payment may be negative or fall in month 0.
  */
-export function solveForce(credit: number, valueAt: (force: Force) => Valuation): Force {
-  let force = 0;
+export function solveGrowth<Payments>(
+  credit: number,
+  payments: Payments,
+  valueOf: (payments: Payments, growth: Growth) => Valuation,
+  guess: Growth = 1,
+): Growth {
+  let growth = guess;
   for (let count = 0; count < MAX_STEPS; count++) {
-    const { value, weighted } = valueAt(force);
-    const step = (Math.log(value / credit) * value) / weighted;
-    force += step;
-    if (step < LAST_STEP && step > -LAST_STEP) break;
+    const { value, weighted } = valueOf(payments, growth);
+    const step = (value / credit) ** (value / weighted);
+    growth *= step;
+    if (step > SETTLED_FROM && step < SETTLED_TO) break;
   }
-  return force;
+  return growth;
 }
 
-export function toNominalPct(force: Force): number {
-  return 1200 * Math.expm1(force);
-}
-
-export function toEffectivePct(force: Force): number {
-  return 100 * Math.expm1(12 * force);
-}
-
-/** The APR is the effective yearly rate. Null where it is too large to print. */
-export function toAprPct(force: Force): number | null {
-  const aprPct = toEffectivePct(force);
-  return aprPct > MAX_RESULT ? null : aprPct;
+/** The effective yearly rate, which is how an APR is stated. Null where it is too large to print. */
+export function toEffectivePct(growth: Growth): number | null {
+  return growth > MAX_GROWTH ? null : 100 * (growth ** 12 - 1);
 }

@@ -1,0 +1,64 @@
+import { isFailure, outOfRange, RESULT_TOO_LARGE, type Outcome } from '../failure';
+import { isAmount, isPercent, MAX_AMOUNT } from '../limits';
+import { fromCents, percentOfCents, toCents } from '../money';
+import { readContract, type Contract } from './contract';
+import type { LeaseResult } from './cost';
+import { lease, NOTHING_TO_PAY, type LeaseError, type LeaseInput } from './lease';
+import { paymentCents } from './payment';
+
+/** The down payment and the residual are each a fixed amount plus a percentage of the price found. */
+export interface AffordableLeaseInput extends Omit<LeaseInput, 'price'> {
+  /** The most to pay each month, monthly fees included. */
+  budget: number;
+  downPaymentPct?: number;
+  residualPct?: number;
+}
+
+/** The last whole number below `limit` for which `fits` holds, or 0. */
+function lastThatFits(limit: number, fits: (value: number) => boolean): number {
+  let low = 0;
+  let high = limit;
+  while (high - low > 1) {
+    const middle = Math.floor((low + high) / 2);
+    if (fits(middle)) low = middle;
+    else high = middle;
+  }
+  return low;
+}
+
+/**
+ * The lease on the dearest car that a budget allows. It searches over `lease`'s own rounded payment,
+ * so the price fits and one cent more does not.
+ */
+export function affordableLease(
+  input: AffordableLeaseInput,
+): Outcome<LeaseResult, LeaseError | 'budgetTooLow'> {
+  const { budget, annualRatePct, downPaymentPct = 0, residualPct = 0 } = input;
+  const terms =
+    outOfRange({
+      budget: isAmount(budget),
+      annualRatePct: isPercent(annualRatePct),
+      downPayment: isPercent(downPaymentPct),
+      residual: isPercent(residualPct),
+    }) ?? readContract({ ...input, price: MAX_AMOUNT });
+  if (isFailure(terms)) return terms;
+
+  const contractAt = (price: number): Contract => ({
+    ...terms,
+    price: fromCents(price),
+    downPayment: fromCents(toCents(terms.downPayment) + percentOfCents(price, downPaymentPct)),
+    residual: fromCents(toCents(terms.residual) + percentOfCents(price, residualPct)),
+  });
+  const paymentAt = (price: number): number => paymentCents(contractAt(price), annualRatePct);
+  const allowed = toCents(budget) - toCents(terms.monthlyFees);
+  const limit = toCents(MAX_AMOUNT);
+
+  if (contractAt(limit).downPayment >= MAX_AMOUNT)
+    return { error: 'downPaymentTooHigh', field: 'downPayment' };
+  if (paymentAt(limit) <= paymentAt(0)) return NOTHING_TO_PAY;
+  if (paymentAt(limit) <= allowed) return RESULT_TOO_LARGE;
+
+  const found = contractAt(lastThatFits(limit, (price) => paymentAt(price) <= allowed));
+  if (allowed <= 0 || found.downPayment >= found.price) return { error: 'budgetTooLow', field: 'budget' };
+  return lease({ ...found, annualRatePct });
+}
