@@ -35,3 +35,8 @@ export function emptyData(settings: Settings): PersonalData {
     holdings: [],
   };
 }
+
+export function wantsNotifications({ settings, alerts, events }: PersonalData): boolean {
+  const hasAny = alerts.some((alert) => alert.active) || events.some((event) => event.remind);
+  return settings.notificationsEnabled && hasAny;
+}

@@ -1,4 +1,4 @@
-import type { PersonalData } from '@/shared/entities/personalData';
+import { type PersonalData, wantsNotifications } from '@/shared/entities/personalData';
 import { changeData, type SaveError, useDataStore } from '@/shared/stores/useDataStore';
 import { today } from '../clock';
 import { askPermission, notifier } from '../notifications';
@@ -20,18 +20,13 @@ export function exportBackup(): Promise<boolean> {
 }
 
 /** For data that Florin cannot understand: the text exactly as the device holds it. */
-export function exportStoredText(storedText: string): Promise<boolean> {
-  return offerFile('stored-data', storedText);
+export function exportStoredText(): Promise<boolean> {
+  return offerFile('stored-data', useDataStore.getState().storedText ?? '');
 }
 
 /** Null if the user chooses no file. */
 export function chooseBackup(): Promise<BackupReading | null> {
   return backupFiles.choose(readBackup).catch(() => ({ fault: 'unreadable' }));
-}
-
-function wantsNotifications({ settings, alerts, events }: PersonalData): boolean {
-  const hasAny = alerts.some((alert) => alert.active) || events.some((event) => event.remind);
-  return settings.notificationsEnabled && hasAny;
 }
 
 /** Replaces all data in one write. Notifications are touched only once that write has succeeded. */

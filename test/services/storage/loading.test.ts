@@ -68,7 +68,7 @@ test.each([
   expect(await app.restoreBackup(sampleData)).toBe('notLoaded');
   expect(device.disk.get(DATA_KEY)).toBe(text);
 
-  await app.exportStoredText(app.state().storedText);
+  await app.exportStoredText();
   expect(device.exported[0].text).toBe(text);
 });
 
