@@ -15,7 +15,7 @@ interface Terms {
 interface Amortization {
   schedule: ScheduleRow[];
   interestCents: number;
-  lastPaymentCents: number;
+  lastPayment: number;
 }
 
 /**
@@ -26,32 +26,46 @@ interface Amortization {
 const HALF_UP = 0.5 + 0.5 / MONTHLY_DIVISOR;
 const FLOAT_EXACT_LIMIT = 1e8;
 
-/** Builds the rows. This runs on every keystroke, so the loop makes no call for an everyday loan. */
+/**
+ * Builds the rows on every keystroke. An interpreter pays for each call and each float it makes, so for
+ * an everyday loan the loop calls nothing and converts a level payment only once.
+ */
 export function amortize({ principal, rate, months, instalment, coversInterest }: Terms): Amortization {
   const monthlyRate = rate / MONTHLY_DIVISOR;
+  const isFloatExact = principal * monthlyRate < FLOAT_EXACT_LIMIT;
+  const levelPayment = instalment / 100;
   const schedule = new Array<ScheduleRow>(months);
   let balance = principal;
   let interestCents = 0;
-  let payment = 0;
-  let month = 0;
-  do {
-    const estimate = balance * monthlyRate + HALF_UP;
-    const interest =
-      estimate < FLOAT_EXACT_LIMIT ? estimate | 0 : mulDivRound(balance, rate, MONTHLY_DIVISOR);
-    let repaid = coversInterest ? instalment - interest : instalment;
-    month += 1;
-    if (repaid > balance || month === months) repaid = balance;
-    payment = repaid + interest;
-    balance -= repaid;
+  let interest = 0;
+  let month = 1;
+
+  for (; ; month++) {
+    interest = isFloatExact
+      ? (balance * monthlyRate + HALF_UP) | 0
+      : mulDivRound(balance, rate, MONTHLY_DIVISOR);
     interestCents += interest;
+    const repaid = coversInterest ? instalment - interest : instalment;
+    if (repaid >= balance || month === months) break;
+    balance -= repaid;
     schedule[month - 1] = {
       month,
-      payment: payment / 100,
+      payment: coversInterest ? levelPayment : (repaid + interest) / 100,
       interest: interest / 100,
       principal: repaid / 100,
       balance: balance / 100,
     };
-  } while (balance > 0);
+  }
+
+  // The last row settles what is left.
+  const lastPayment = (balance + interest) / 100;
+  schedule[month - 1] = {
+    month,
+    payment: lastPayment,
+    interest: interest / 100,
+    principal: balance / 100,
+    balance: 0,
+  };
   schedule.length = month;
-  return { schedule, interestCents, lastPaymentCents: payment };
+  return { schedule, interestCents, lastPayment };
 }

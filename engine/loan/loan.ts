@@ -56,7 +56,7 @@ export function loan(input: LoanInput): Outcome<LoanResult> {
   const rate = toMillionths(annualRatePct);
   const isAnnuity = type === 'annuity';
   const agreed = isAnnuity ? annuityCents(principal, rate, months) : mulDivRound(principal, 1, months);
-  const { schedule, interestCents, lastPaymentCents } = amortize({
+  const { schedule, interestCents, lastPayment } = amortize({
     principal,
     rate,
     months,
@@ -69,7 +69,7 @@ export function loan(input: LoanInput): Outcome<LoanResult> {
   if (totalCost > MAX_RESULT) return RESULT_TOO_LARGE;
   return {
     payment: fromCents(isAnnuity ? agreed : agreed + mulDivRound(principal, rate, MONTHLY_DIVISOR)),
-    lastPayment: fromCents(lastPaymentCents),
+    lastPayment,
     months: schedule.length,
     totalInterest: fromCents(interestCents),
     totalFees: fromCents(fees),
