@@ -6,12 +6,16 @@ import type { LeaseResult } from './cost';
 import { lease, NOTHING_TO_PAY, type LeaseError, type LeaseInput } from './lease';
 import { paymentCents } from './payment';
 
-/** The down payment and the residual are each a fixed amount plus a percentage of the price found. */
 export interface AffordableLeaseInput extends Omit<LeaseInput, 'price'> {
   /** The most to pay each month, monthly fees included. */
   budget: number;
+  /** A percentage of the price found, in place of the amount. */
   downPaymentPct?: number;
   residualPct?: number;
+}
+
+function shareOf(priceCents: number, percent?: number): number | null {
+  return percent === undefined ? null : fromCents(percentOfCents(priceCents, percent));
 }
 
 /** The last whole number below `limit` for which `fits` holds, or 0. */
@@ -33,21 +37,21 @@ function lastThatFits(limit: number, fits: (value: number) => boolean): number {
 export function affordableLease(
   input: AffordableLeaseInput,
 ): Outcome<LeaseResult, LeaseError | 'budgetTooLow'> {
-  const { budget, annualRatePct, downPaymentPct = 0, residualPct = 0 } = input;
+  const { budget, annualRatePct, downPaymentPct, residualPct } = input;
   const terms =
     outOfRange({
       budget: isAmount(budget),
       annualRatePct: isPercent(annualRatePct),
-      downPayment: isPercent(downPaymentPct),
-      residual: isPercent(residualPct),
+      downPayment: isPercent(downPaymentPct ?? 0),
+      residual: isPercent(residualPct ?? 0),
     }) ?? readContract({ ...input, price: MAX_AMOUNT });
   if (isFailure(terms)) return terms;
 
   const contractAt = (price: number): Contract => ({
     ...terms,
     price: fromCents(price),
-    downPayment: fromCents(toCents(terms.downPayment) + percentOfCents(price, downPaymentPct)),
-    residual: fromCents(toCents(terms.residual) + percentOfCents(price, residualPct)),
+    downPayment: shareOf(price, downPaymentPct) ?? terms.downPayment,
+    residual: shareOf(price, residualPct) ?? terms.residual,
   });
   const paymentAt = (price: number): number => paymentCents(contractAt(price), annualRatePct);
   const allowed = toCents(budget) - toCents(terms.monthlyFees);

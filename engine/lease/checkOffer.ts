@@ -8,7 +8,7 @@ import { leaseRate, NO_RATE, type LeaseRateInput } from './leaseRate';
 import { findMatchingTerms, isSamePayment, type MatchingTerms } from './matchingTerms';
 import { monthlyRateOf, paymentCents } from './payment';
 
-interface CheckOfferInput extends LeaseRateInput {
+export interface CheckOfferInput extends LeaseRateInput {
   printedRatePct?: number;
 }
 

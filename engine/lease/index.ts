@@ -1,10 +1,11 @@
 export { affordableLease } from './affordableLease';
-export { checkOffer, type OfferFindings, type PrintedRateCheck } from './checkOffer';
-export { RATE_TYPES, RESIDUAL_DUES, TIMINGS, type Contract as LeaseContract } from './contract';
+export { checkOffer, type PrintedRateCheck } from './checkOffer';
+export { RATE_TYPES, RESIDUAL_DUES, TIMINGS } from './contract';
 export type { LeaseResult } from './cost';
 export { lease } from './lease';
 export { leaseAgainstLoan, type LeaseAgainstLoan } from './leaseAgainstLoan';
 export { leaseRate } from './leaseRate';
 export { leaseVat, VAT_BASES } from './leaseVat';
 export type { MatchingTerms } from './matchingTerms';
+export { impliedLeaseMode, LEASE_MODES, solveLease, type LeaseMode } from './modes';
 export { LEASE_MARKETS, leaseMarketsFor, leasePresets, type LeaseMarket, type MarketWord } from './presets';

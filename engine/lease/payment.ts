@@ -1,3 +1,4 @@
+import { roundFraction } from '../fraction';
 import { MONTHLY_DIVISOR } from '../loan/annuity';
 import { mulDivRound, toCents, toMillionths } from '../money';
 import { financedCents, residualMonth, type Contract } from './contract';
@@ -22,7 +23,7 @@ function exactPayment(contract: Contract, rate: number): number {
     (grown ** count - flat ** count) *
     grown ** (end - count) *
     (contract.timing === 'advance' ? grown : flat);
-  return Number((2n * numerator + denominator) / (2n * denominator));
+  return roundFraction(numerator, denominator);
 }
 
 /**
