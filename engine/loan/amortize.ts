@@ -19,11 +19,10 @@ interface Amortization {
 }
 
 /**
- * A month's exact interest is a multiple of 1 ÷ MONTHLY_DIVISOR of a cent. Below FLOAT_EXACT_LIMIT
- * cents, a float's error is under half of that step, so adding the half step settles every tie
- * upwards and moves nothing else. Larger interest takes whole-number arithmetic.
+ * A month's exact interest is a multiple of 1 ÷ MONTHLY_DIVISOR of a cent. Below this many cents, a
+ * float's error is under half of that step, so adding the half step before cutting off settles every
+ * tie upwards and moves nothing else. Larger interest takes whole-number arithmetic.
  */
-const HALF_UP = 0.5 + 0.5 / MONTHLY_DIVISOR;
 const FLOAT_EXACT_LIMIT = 1e8;
 
 /**
@@ -33,6 +32,7 @@ const FLOAT_EXACT_LIMIT = 1e8;
 export function amortize({ principal, rate, months, instalment, coversInterest }: Terms): Amortization {
   const monthlyRate = rate / MONTHLY_DIVISOR;
   const isFloatExact = principal * monthlyRate < FLOAT_EXACT_LIMIT;
+  const halfUp = 0.5 + 0.5 / MONTHLY_DIVISOR;
   const levelPayment = instalment / 100;
   const schedule = new Array<ScheduleRow>(months);
   let balance = principal;
@@ -42,7 +42,7 @@ export function amortize({ principal, rate, months, instalment, coversInterest }
 
   for (; ; month++) {
     interest = isFloatExact
-      ? (balance * monthlyRate + HALF_UP) | 0
+      ? (balance * monthlyRate + halfUp) | 0
       : mulDivRound(balance, rate, MONTHLY_DIVISOR);
     interestCents += interest;
     const repaid = coversInterest ? instalment - interest : instalment;
