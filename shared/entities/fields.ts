@@ -31,4 +31,8 @@ export const percentField = z.number().check(
 /** A day that the calendar has, as `YYYY-MM-DD`. */
 export const dayField = z.iso.date();
 
-export const instantField = z.iso.datetime({ offset: true });
+/** RFC 3339, which lets a space stand for the `T`. */
+export const instantField = z.pipe(
+  z.string().check(z.overwrite((text) => text.replace(' ', 'T'))),
+  z.iso.datetime({ offset: true }),
+);

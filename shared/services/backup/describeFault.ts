@@ -24,5 +24,5 @@ function describePlace(t: Translate, invalid: InvalidValue): string {
 
 export function describeFault(t: Translate, fault: BackupFault): string {
   if (fault.fault !== 'invalid') return t(`backup.faults.${fault.fault}`);
-  return t(`backup.problems.${fault.problem}`, { place: describePlace(t, fault) });
+  return t(`backup.problems.${fault.problem}`, { place: describePlace(t, fault), value: fault.value });
 }

@@ -26,10 +26,12 @@ export interface InvalidValue {
   name?: string;
   field?: string;
   problem: Problem;
+  /** As the file spells it. */
+  value: string;
 }
 
 const NAMING_FIELDS = ['name', 'title', 'coinId', 'date'];
-const SHOWN_NAME_LENGTH = 40;
+const SHOWN_LENGTH = 40;
 
 const WRONG_TYPE: Partial<Record<string, Problem>> = {
   number: 'notNumber',
@@ -67,24 +69,28 @@ function problemOf(issue: z.core.$ZodIssue, value: unknown): Problem {
   }
 }
 
+function shorten(text: string): string {
+  return text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text;
+}
+
+function spell(value: unknown): string {
+  if (typeof value === 'string') return JSON.stringify(shorten(value));
+  if (typeof value !== 'object' || value === null) return String(value);
+  return Array.isArray(value) ? '[…]' : '{…}';
+}
+
 function nameOf(entry: unknown): string | undefined {
-  const name = NAMING_FIELDS.map((field) => valueAt(entry, [field]))
-    .find((value) => typeof value === 'string')
-    ?.trim();
-  if (!name) return undefined;
-  return name.length > SHOWN_NAME_LENGTH ? `${name.slice(0, SHOWN_NAME_LENGTH)}…` : name;
+  const name = NAMING_FIELDS.map((field) => valueAt(entry, [field])).find(
+    (value) => typeof value === 'string',
+  );
+  return shorten(name?.trim() ?? '') || undefined;
 }
 
 /** `issue` is one that the personal data's schema found in `content`. */
 export function invalidValue(issue: z.core.$ZodIssue, content: unknown): InvalidValue {
   const [part, second, third] = issue.path as [keyof PersonalData, (string | number)?, string?];
-  const problem = problemOf(issue, valueAt(content, issue.path));
-  if (typeof second !== 'number') return { part, field: second, problem };
-  return {
-    part,
-    position: second + 1,
-    name: nameOf(valueAt(content, [part, second])),
-    field: third,
-    problem,
-  };
+  const value = valueAt(content, issue.path);
+  const found = { part, problem: problemOf(issue, value), value: spell(value) };
+  if (typeof second !== 'number') return { ...found, field: second };
+  return { ...found, position: second + 1, name: nameOf(valueAt(content, [part, second])), field: third };
 }

@@ -1,12 +1,11 @@
 import { MAX_BACKUP_BYTES, MAX_DATA_BYTES } from '@/shared/entities/limits';
 import type { PersonalData } from '@/shared/entities/personalData';
 import { byteLength } from '../storage/byteLength';
-import { readDocument, writeDocument } from '../storage/document';
+import { type DocumentFault, readDocument, writeDocument } from '../storage/document';
 import { invalidValue, type InvalidValue } from './invalidValue';
 import type { ChosenFile } from './types';
 
-type FileFault =
-  'unreadable' | 'fileTooLarge' | 'notUtf8' | 'notJson' | 'notFlorin' | 'newerVersion' | 'dataTooLarge';
+type FileFault = 'unreadable' | 'fileTooLarge' | 'notUtf8' | DocumentFault | 'dataTooLarge';
 
 export type BackupFault = { fault: FileFault } | ({ fault: 'invalid' } & InvalidValue);
 

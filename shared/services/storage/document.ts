@@ -8,14 +8,13 @@ export const DATA_KEY = 'florin.data';
 const FORMAT = 'florin';
 const VERSION = MIGRATIONS.length + 1;
 
-/** Compiling the schema has a fixed cost, which a text of this length repays by validating several times faster. */
-const COMPILE_FROM_LENGTH = 100_000;
+const documentSchema = z.looseObject({ format: z.literal(FORMAT), version: z.catch(z.int(), 0) });
 
-const documentSchema = z.looseObject({ format: z.literal(FORMAT), version: z.int().check(z.gte(1)) });
+export type DocumentFault = 'notJson' | 'notFlorin' | 'noVersion' | 'newerVersion';
 
 type DocumentReading =
   | { data: PersonalData }
-  | { fault: 'notJson' | 'notFlorin' | 'newerVersion' }
+  | { fault: DocumentFault }
   | { fault: 'invalid'; issue: z.core.$ZodIssue; content: unknown };
 
 /** The text that the device stores and, indented, the text of a backup. */
@@ -23,8 +22,8 @@ export function writeDocument(data: PersonalData, indent = 0): string {
   return JSON.stringify({ format: FORMAT, version: VERSION, ...data }, null, indent);
 }
 
-function validate(content: unknown, isLong: boolean): DocumentReading {
-  const parsed = (isLong ? z.compile(personalDataSchema) : personalDataSchema).safeParse(content);
+function validate(content: unknown): DocumentReading {
+  const parsed = personalDataSchema.safeParse(content);
   if (parsed.success) return { data: parsed.data };
   const [issue] = parsed.error.issues as [z.core.$ZodIssue];
   return { fault: 'invalid', issue, content };
@@ -34,10 +33,11 @@ function validate(content: unknown, isLong: boolean): DocumentReading {
 export function readDocument(text: string): DocumentReading {
   try {
     const document = documentSchema.parse(JSON.parse(text));
+    if (document.version < 1) return { fault: 'noVersion' };
     if (document.version > VERSION) return { fault: 'newerVersion' };
     let content: Record<string, unknown> = document;
     for (const migrate of MIGRATIONS.slice(document.version - 1)) content = migrate(content);
-    return validate(content, text.length >= COMPILE_FROM_LENGTH);
+    return validate(content);
   } catch (error) {
     return { fault: error instanceof SyntaxError ? 'notJson' : 'notFlorin' };
   }

@@ -31,6 +31,7 @@ test.each([
   ['keys in another order', withEachObject((value) => Object.fromEntries(Object.entries(value).reverse()))],
   ['unknown keys', withEachObject((value) => ({ ...value, note: { seen: true } }))],
   ['a key named __proto__', backup.replace('"language"', '"__proto__": { "onboarded": false }, "language"')],
+  ['a space between date and time', backup.replaceAll('T10:30', ' 10:30')],
   ['escaped letters', backup.replaceAll('ü', '\\u00fc')],
   ['numbers spelled another way', backup.replace(/"version": \d+/, '$&.0').replaceAll('9400', '9.4E3')],
 ])('a backup with %s reads the same', async (_title, content) => {
@@ -45,7 +46,8 @@ test.each([
   ['an empty object', '{}', 'notFlorin'],
   ['an empty list', '[]', 'notFlorin'],
   ['another format', edited('format', '"ledger"'), 'notFlorin'],
-  ['no version', edited('version', undefined), 'notFlorin'],
+  ['no version', edited('version', undefined), 'noVersion'],
+  ['a version as text', edited('version', '"1"'), 'noVersion'],
   ['a newer version', '{"format":"florin","version":99,"accounts":[]}', 'newerVersion'],
   ['Latin-1, which would garble a name', Buffer.from(backup, 'latin1'), 'notUtf8'],
   ['UTF-16', Buffer.from(`\ufeff${backup}`, 'utf16le'), 'notUtf8'],
@@ -64,10 +66,22 @@ test('a file past the size limit is refused unread', async () => {
   expect(file.arrayBuffer).not.toHaveBeenCalled();
 });
 
-// A long file is checked by the compiled schema.
+const lengthened = (list) => [
+  ...list,
+  ...Array.from({ length: 200 }, (_, index) => ({
+    ...list[0],
+    id: `copy-${index}`,
+    date: `${1700 + index}-01-01`,
+  })),
+];
+
+// A long list is checked by the compiled schema.
 describe.each([
   ['short', backup],
-  ['long', edited('padding', JSON.stringify('x'.repeat(200_000)))],
+  [
+    'long',
+    JSON.stringify(JSON.parse(backup, (_key, value) => (Array.isArray(value) ? lengthened(value) : value))),
+  ],
 ])('in a %s file', (_length, original) => {
   test.each([
     ['netWorthItems.1.value', 'notNumber', '"12"'],
@@ -117,6 +131,12 @@ test.each(['<b>$&</b>', '{{field}} {{place}} {{name}}', '$t(backup.parts.debts)'
     );
   },
 );
+
+test('the message quotes a value that is not one of those allowed', async () => {
+  expect(describeFault(translatorFor('en'), await read(edited('settings.currency', '"eur "')))).toBe(
+    'Settings, field “Currency” (currency): Florin does not accept the value "eur ".',
+  );
+});
 
 test('every stored field has a name to be called by', () => {
   const fields = Object.values(sampleData).flat().flatMap(Object.keys);
