@@ -14,6 +14,7 @@ const common = [
   'Feed',
   'Places',
   'Notifications',
+  'Backup',
 ];
 const folders = fs.readdirSync(path.join(__dirname, 'components'));
 
@@ -27,12 +28,15 @@ const zones = [
     from: [...layers.slice(0, index), 'dev', 'test', 'bench', 'scripts'],
     message: 'Imports point one way: app, components, shared, engine.',
   })),
-  ...folders.map((folder) => ({
-    target: `components/${folder}`,
-    from: 'components',
-    except: [...new Set([...common, folder])],
-    message: 'A feature imports the common folders, never another feature.',
-  })),
+  // Root puts the app together, so it alone may mount a feature's screen.
+  ...folders
+    .filter((folder) => folder !== 'Root')
+    .map((folder) => ({
+      target: `components/${folder}`,
+      from: 'components',
+      except: [...new Set([...common, folder])],
+      message: 'A feature imports the common folders, never another feature.',
+    })),
 ];
 
 const barrels = [

@@ -9,5 +9,6 @@ export const useStyles = themedStyles((colors) => ({
   },
   rings: { position: 'absolute', top: 0, right: 0 },
   rule: { height: stroke.edge, marginVertical: space.md, backgroundColor: colors.heroRule },
+  asides: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   figure: { minHeight: textStyle('figure').lineHeight, justifyContent: 'center' },
 }));

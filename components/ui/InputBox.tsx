@@ -19,6 +19,8 @@ interface InputBoxProps extends Pick<TextInputProps, 'inputMode' | 'placeholder'
   unitSwitch?: ReactNode;
   hint?: string;
   error?: string;
+  /** Stands under the message, such as ways to mend the text. */
+  children?: ReactNode;
 }
 
 export function FieldMessage({ name, children }: { name: string; children: string }): ReactNode {
@@ -49,6 +51,7 @@ export function InputBox({
   hint,
   error,
   onLeave,
+  children,
   ...input
 }: InputBoxProps): ReactNode {
   const styles = useStyles();
@@ -97,6 +100,7 @@ export function InputBox({
       </Pressable>
       {error !== undefined && <FieldMessage name={name}>{error}</FieldMessage>}
       {error === undefined && hint ? <FieldHint>{hint}</FieldHint> : null}
+      {children}
     </View>
   );
 }

@@ -12,14 +12,34 @@ export interface ResultCardProps {
   main: Figure;
   /** Second results, two to a line under a rule. */
   details?: readonly Figure[];
-  /** A line under the main figure. Nested `Text` can give parts of it their own test ids. */
-  note?: ReactNode;
+  /** Small results in a line under the main figure. Those without a text are left out. */
+  asides?: readonly Figure[];
+  /** A sentence under the main figure. */
+  note?: string | null;
   badge?: ReactNode;
   /** Takes the main figure's place while it has no text. */
   prompt?: string;
 }
 
-export function ResultCard({ main, details = [], note, badge, prompt = '–' }: ResultCardProps): ReactNode {
+function Aside({ name, label, text }: Figure): ReactNode {
+  return (
+    <Text variant="label" color="onHeroMuted">
+      {label}{' '}
+      <Text variant="label" weight="semibold" color="onHero" testID={`result-${name}`}>
+        {text}
+      </Text>
+    </Text>
+  );
+}
+
+export function ResultCard({
+  main,
+  details = [],
+  asides = [],
+  note,
+  badge,
+  prompt = '–',
+}: ResultCardProps): ReactNode {
   const styles = useStyles();
   useAnnouncement(`${main.label}: ${main.text ?? prompt}`);
   const label = (
@@ -45,6 +65,9 @@ export function ResultCard({ main, details = [], note, badge, prompt = '–' }: 
             {prompt}
           </Text>
         )}
+      </View>
+      <View style={styles.asides}>
+        {asides.map((figure) => figure.text && <Aside key={figure.name} {...figure} />)}
       </View>
       {note ? (
         <Text variant="label" color="onHeroMuted">
