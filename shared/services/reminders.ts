@@ -4,8 +4,8 @@ import { dueInMonth, dueNext, type Occurrence } from '@/engine/calendar';
 import { isFailure } from '@/engine/failure';
 import type { CalendarEvent } from '@/shared/entities/calendarEvent';
 import type { Settings } from '@/shared/entities/settings';
+import { formatFor } from '@/shared/i18n/format';
 import { translatorFor } from '@/shared/i18n/i18n';
-import { localeOf } from '@/shared/i18n/languages';
 import { loadData, useDataStore } from '@/shared/stores/useDataStore';
 import { toDay } from './clock';
 import { createQueue } from './createQueue';
@@ -35,11 +35,7 @@ function comingOccurrences(events: readonly CalendarEvent[]): Occurrence<Calenda
 function reminderOf({ event, day }: Occurrence<CalendarEvent>, settings: Settings): ScheduledNotice {
   const { language, countryCode } = settings;
   const at = parseISO(`${day}T${LOCAL_TIME}`);
-  const date = at.toLocaleDateString(localeOf(language, countryCode), {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
+  const date = formatFor(language, countryCode).date(day);
   const body = translatorFor(language)('notifications.dueOn', { date });
   return { id: `${event.id}@${day}`, channel: 'reminders', language, title: event.title, body, at };
 }

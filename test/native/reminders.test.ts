@@ -41,7 +41,7 @@ test('a reminder comes at 09:00 local time, with the title and date but no amoun
   expect([...app.phone.pending.values()]).toMatchObject([
     {
       title: 'Rent',
-      body: 'Due on 28 March 2027',
+      body: 'Due on 28 Mar 2027',
       trigger: { timestamp: new Date(2027, 2, 28, 9).getTime() },
     },
   ]);
@@ -98,7 +98,7 @@ test('reminders follow the language and the notifications switch', async () => {
   const app = await startApp();
   await app.setEvents([once]);
   await app.setSettings({ language: 'de' });
-  expect(app.phone.pending.get('rent@2027-01-31').body).toBe('Fällig am 31. Januar 2027');
+  expect(app.phone.pending.get('rent@2027-01-31').body).toBe('Fällig am 31. Jan. 2027');
   await app.setSettings({ notificationsEnabled: false });
   expect(app.pending()).toEqual([]);
 });

@@ -21,6 +21,7 @@ async function replaceScheduled(notices: readonly ScheduledNotice[]): Promise<vo
 }
 
 const browserNotifier: Notifier = {
+  ...silentNotifier,
   isAllowed: async () => Notification.permission === 'granted',
   requestPermission: async () => (await Notification.requestPermission()) === 'granted',
   show,
@@ -30,7 +31,6 @@ const browserNotifier: Notifier = {
     shown.forEach((notification) => notification.close());
     shown.clear();
   },
-  onBackgroundDelivery: () => undefined,
 };
 
 export const notifier: Notifier = 'Notification' in globalThis ? browserNotifier : silentNotifier;

@@ -4,6 +4,7 @@ import type { Notifier } from './types';
 export const silentNotifier: Notifier = {
   isAllowed: async () => false,
   requestPermission: async () => false,
+  openSettings: () => Promise.reject(new Error('This host has no notification settings.')),
   show: async () => undefined,
   replaceScheduled: async () => undefined,
   cancelAll: async () => undefined,

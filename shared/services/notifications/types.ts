@@ -22,8 +22,8 @@ export interface Notifier {
   isAllowed(): Promise<boolean>;
   /** Shows the system's question if it may still be asked. Resolves with whether notifications are allowed. */
   requestPermission(): Promise<boolean>;
-  /** Absent where an app cannot open its own permissions. */
-  openSettings?(): Promise<void>;
+  /** Rejects where an app cannot open its own permissions. */
+  openSettings(): Promise<void>;
   show(notice: Notice): Promise<void>;
   /** Makes these, given soonest first, the only pending notices. Past times are not scheduled. */
   replaceScheduled(notices: readonly ScheduledNotice[]): Promise<void>;

@@ -1,0 +1,47 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/Chips';
+import { Inline } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { toast } from '@/components/ui/toast';
+import { askPermission, notifier, usePermissionStore } from '@/shared/services/notifications';
+import { changeSettings, useSettings } from '@/shared/stores/settings';
+
+/** Says why no notification will come, and offers the way to change that. Draws nothing if they will. */
+export function NotificationsBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { notificationsEnabled } = useSettings();
+  const denied = usePermissionStore(({ allowed }) => allowed === false);
+  if (notificationsEnabled && !denied) return null;
+
+  async function switchOn(): Promise<void> {
+    const error = await changeSettings(() => ({ notificationsEnabled: true }));
+    if (error) toast.error(t(`storage.errors.${error}`));
+    else await askPermission();
+  }
+
+  /** Once refused, the system no longer asks, and only its settings can grant the permission. */
+  async function allow(): Promise<void> {
+    if (await askPermission()) return;
+    await notifier.openSettings().catch(() => toast.error(t('notifications.useSystemSettings')));
+  }
+
+  const cause = notificationsEnabled ? 'denied' : 'off';
+  return (
+    <Notice
+      tone="warning"
+      icon={BellOff}
+      testID="notifications-banner"
+      message={t(`notifications.causes.${cause}`)}
+    >
+      <Inline justify="flex-end">
+        <Chip
+          label={t(`notifications.remedies.${cause}`)}
+          testID="allow-notifications"
+          onPress={notificationsEnabled ? allow : switchOn}
+        />
+      </Inline>
+    </Notice>
+  );
+}
