@@ -61,7 +61,7 @@ test('any file gives a whole message, or data that survives another export and i
     fc.asyncProperty(anyFile, fc.constantFrom(...translators), async (content, t) => {
       const reading = await readBackup(fileOf(content));
       if ('fault' in reading) {
-        const withoutOwnText = { ...reading, name: reading.name && 'Name' };
+        const withoutOwnText = { ...reading, name: reading.name && 'Name', value: '1' };
         assert.doesNotMatch(describeFault(t, withoutOwnText), /backup\.\w|\{\{|undefined|NaN|^$/);
       } else {
         const exported = writeDocument(reading.data, 2);
