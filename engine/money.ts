@@ -1,3 +1,5 @@
+import { roundFraction } from './fraction';
+
 /** A percentage has at most four decimals, so it is a whole number of millionths. */
 export const MILLIONTHS = 1_000_000;
 
@@ -5,17 +7,21 @@ export const MILLIONTHS = 1_000_000;
 const FLOAT_NOISE = 2 ** -50;
 
 /**
- * Rounds half away from zero, reading a float as the decimal it stands for: 2.5 × 1.19 is
- * 2.9749999999999996 and gives 2.98. Never returns a negative zero.
+ * value × scale, rounded half away from zero, reading a float as the decimal it stands for: 2.5 × 1.19
+ * is 2.9749999999999996 and gives 298 cents. Never returns a negative zero.
  */
-export function roundWhole(value: number): number {
+export function roundWhole(value: number, scale = 1): number {
   const size = Math.abs(value);
-  const rounded = Math.round(size + Math.min(size * FLOAT_NOISE, 0.001));
+  if (size === Infinity) return value;
+  // Only the fraction is multiplied inexactly, as a large sum times 100 can land on the next cent.
+  const whole = Math.floor(size);
+  const rounded =
+    whole * scale + Math.round((size - whole) * scale + Math.min(size * scale * FLOAT_NOISE, 0.001));
   return value < 0 ? 0 - rounded : rounded;
 }
 
 export function toCents(amount: number): number {
-  return roundWhole(amount * 100);
+  return roundWhole(amount, 100);
 }
 
 export function fromCents(cents: number): number {
@@ -33,9 +39,7 @@ export function toMillionths(percent: number): number {
 /** a × b ÷ divisor for whole numbers of 0 or more, rounded half up with no floating-point error. */
 export function mulDivRound(a: number, b: number, divisor: number): number {
   const product = a * b;
-  if (product > Number.MAX_SAFE_INTEGER) {
-    return Number((2n * BigInt(a) * BigInt(b) + BigInt(divisor)) / (2n * BigInt(divisor)));
-  }
+  if (product > Number.MAX_SAFE_INTEGER) return roundFraction(BigInt(a) * BigInt(b), BigInt(divisor));
   const remainder = product % divisor;
   return (product - remainder) / divisor + (2 * remainder >= divisor ? 1 : 0);
 }

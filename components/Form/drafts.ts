@@ -41,7 +41,7 @@ function numberDraft(preset: Presets[string]): Draft {
 function otherUnitDraft(preset: Presets[string], unit: OtherUnit): Draft {
   const exact = numberIn(preset);
   const steps = unit.name === 'years' ? 100 : 10_000;
-  const shown = exact === undefined ? preset : roundWhole(exact * steps) / steps;
+  const shown = exact === undefined ? preset : roundWhole(exact, steps) / steps;
   return { ...numberDraft(shown), exact, inOtherUnit: true };
 }
 

@@ -48,7 +48,7 @@ export function numberFormats(locale: string): NumberFormats {
       });
     formatters.set(key, formatter);
     // A phone's own formatter may round a tie to even, so ties are settled here.
-    const size = most <= 4 ? roundWhole(Math.abs(value) * 10 ** most) / 10 ** most : Math.abs(value);
+    const size = most <= 4 ? roundWhole(Math.abs(value), 10 ** most) / 10 ** most : Math.abs(value);
     // The font's narrow space is too thin to part groups of digits.
     const text = formatter.format(size).replace(/\u202f/g, '\u00a0');
     return value < 0 && /[1-9]/.test(text) ? `−${text}` : text;

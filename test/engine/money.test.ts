@@ -6,6 +6,7 @@ test.each([
   [1.005, 1.01],
   [-1.005, -1.01],
   [1.0049999, 1],
+  [41_234_567_890_123.45, 41_234_567_890_123.45],
   [0.3 - 0.1 - 0.2, 0],
 ])('%d rounds to %d', (amount, rounded) => {
   expect(roundToCent(amount)).toBe(rounded);
