@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { Form } from '@/components/Form/createForm';
 import type { Presets } from '@/components/Form/drafts';
 import type { Fields } from '@/components/Form/fields';
@@ -45,8 +45,11 @@ export function useCalculator<F extends Fields, Result extends object>(
 ): Calculator<F, Result> {
   const { tool, fields, completeLink, memory = tool } = definition;
   const place = usePlace();
-  const linked = linkedInputs(fields, useLocalSearchParams());
-  const remembered = useMemo(() => rememberedInputs(memory), [memory]);
+  const params = useLocalSearchParams();
+  const linked = linkedInputs(fields, params);
+  // A link from a country's profile asks for that country's figures, not for what was typed last.
+  const [startsClean] = useState(params.country !== undefined && definition.memory === undefined);
+  const remembered = useMemo(() => (startsClean ? {} : rememberedInputs(memory)), [memory, startsClean]);
   const form = useForm(definition, {
     defaults: { currency: place.currency, ...definition.defaults(place), ...moreDefaults },
     initial: linked ? (completeLink?.(linked) ?? linked) : remembered,

@@ -10,19 +10,22 @@ import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { TOOL_GROUPS } from '@/shared/config/tools';
 import { wiring } from '@/shared/config/wiring';
-import { size } from '@/shared/theme';
+import { size, useContentWidth } from '@/shared/theme';
 import { useStyles } from './Home.styles';
 import { PlaceChip } from './PlaceChip';
 import { ToolGroup } from './ToolGroup';
 
+const FULL_HEADER_WIDTH = 324;
+
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasRoomForLogo = useContentWidth() >= FULL_HEADER_WIDTH;
   const { AdSlot } = wiring;
   return (
     <Screen
       title={t('common.appName')}
-      leading={<Logo size={size.flag} />}
+      leading={hasRoomForLogo ? <Logo size={size.flag} /> : null}
       actions={
         <>
           <PlaceChip />

@@ -3,9 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
+import { CrashScreen } from '@/components/Recovery/CrashScreen';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { ColorsContext, darkColors, lightColors } from '@/shared/theme';
-import { FirstRunGate } from './FirstRunGate';
+import { Gate } from './Gate';
+import { Upkeep } from './Upkeep';
 import { useStartUp } from './useStartUp';
 
 export function Root(): ReactNode {
@@ -19,10 +21,12 @@ export function Root(): ReactNode {
     <ColorsContext value={colors}>
       <StatusBar style="auto" />
       <Stack
+        unstable_screenErrorBoundary={CrashScreen}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.bg } }}
-        screenLayout={({ route, children }) => <FirstRunGate routeName={route.name}>{children}</FirstRunGate>}
+        screenLayout={({ route, children }) => <Gate routeName={route.name}>{children}</Gate>}
       />
       <ToastHost />
+      <Upkeep />
     </ColorsContext>
   );
 }

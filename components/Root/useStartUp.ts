@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { i18n } from '@/shared/i18n/i18n';
+import { removeBackupCopies } from '@/shared/services/backup';
 import { loadRememberedInputs } from '@/shared/stores/rememberedInputs';
 import { loadData, useDataStore } from '@/shared/stores/useDataStore';
 import { fontFiles } from '@/shared/theme/fonts';
@@ -25,7 +26,9 @@ export function useStartUp(): boolean {
   }, []);
 
   useEffect(() => {
-    if (done) hide();
+    if (!done) return;
+    hide();
+    void removeBackupCopies();
   }, [done]);
 
   return done;

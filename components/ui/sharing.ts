@@ -12,9 +12,7 @@ export interface SummaryLine {
 /** Plain text for the clipboard or another app: a title, paragraphs of figures, and the disclaimer. */
 export function summaryText(title: string, ...paragraphs: readonly (readonly SummaryLine[])[]): string {
   const body = paragraphs.map((lines) =>
-    lines
-      .flatMap(({ label, text }) => (text ? [`${label}${i18n.t('common.colon')} ${text}`] : []))
-      .join('\n'),
+    lines.flatMap(({ label, text }) => (text ? [i18n.t('common.labelled', { label, text })] : [])).join('\n'),
   );
   return [`${title} · ${i18n.t('common.appName')}`, ...body, i18n.t('common.disclaimer')]
     .filter(Boolean)
