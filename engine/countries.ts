@@ -3,14 +3,14 @@ import data from '../assets/data/countries.json';
 /** The figures of a profile that carry their own evidence. */
 export type SourcedFigure = 'vatStandard' | 'vatReduced' | 'interestTax';
 
-export interface Evidence {
-  /** Keys of `countrySources`. */
+interface Evidence {
+  /** Keys of the data's `sources`. */
   sources: readonly string[];
   confidence: 'confirmed' | 'older-source' | 'recalled';
 }
 
 /** An enacted change: from the day `from`, `field` takes `value`. */
-export type UpcomingChange = { from: string; source: string } & (
+type UpcomingChange = { from: string; source: string } & (
   { field: 'vatStandard' | 'interestTax'; value: number } | { field: 'vatReduced'; value: readonly number[] }
 );
 
@@ -39,6 +39,17 @@ export interface CountryProfile {
 /** The profiles as bundled. For the figures in force on a day, use `countryProfile`. */
 export const countries = data.countries as readonly CountryProfile[];
 
+export interface CountrySource {
+  name: string;
+  title: string;
+  date: string | null;
+  url: string;
+}
+
+/** The day on which the profiles were compiled. */
+export const countriesAsOf = data.asOf;
+
+const sourcesById: Partial<Record<string, CountrySource>> = data.sources;
 const byCode = new Map(countries.map((country) => [country.code, country]));
 
 export function isCountryCode(text: string): boolean {
@@ -66,4 +77,17 @@ export function countryProfile({ code, day }: { code: string; day: string }): Co
     .filter((change) => change.from <= day)
     .sort((a, b) => (a.from < b.from ? -1 : 1))
     .reduce(withChange, profile);
+}
+
+/** The sources behind some of a profile's figures and their upcoming changes, each once. */
+export function sourcesOf(input: {
+  profile: CountryProfile;
+  figures: readonly SourcedFigure[];
+}): CountrySource[] {
+  const { evidence, upcoming } = input.profile;
+  const ids = input.figures.flatMap((figure) => [
+    ...evidence[figure].sources,
+    ...upcoming.filter(({ field }) => field === figure).map(({ source }) => source),
+  ]);
+  return [...new Set(ids)].flatMap((id) => sourcesById[id] ?? []);
 }

@@ -68,7 +68,7 @@ describe('the bundled data', () => {
   });
 
   test('is dated, and every source has a title and a web address and is cited', () => {
-    const source = z.strictObject({ title: text, url: z.httpUrl() });
+    const source = z.strictObject({ name: text, title: text, date: day.nullable(), url: z.httpUrl() });
     expect(
       z.object({ asOf: day, sources: z.record(text, source) }).safeParse(data).error?.issues,
     ).toBeUndefined();
