@@ -1,5 +1,7 @@
 import type { Wiring } from '@/shared/config/wiring';
 
+import './demo';
+import { AdPlaceholder } from './AdPlaceholder';
 import { standinIndicators } from './standinIndicators';
 import { standinQuotes } from './standinQuotes';
 import { standinRates } from './standinRates';
@@ -8,5 +10,5 @@ export const wiring: Wiring = {
   rates: { ECB: standinRates('ECB'), BNR: standinRates('BNR') },
   indicators: standinIndicators,
   quotes: standinQuotes,
-  AdSlot: null,
+  AdSlot: AdPlaceholder,
 };
