@@ -1,0 +1,1 @@
+export { EconomyScreen as default } from '@/components/Economy/EconomyScreen';

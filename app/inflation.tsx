@@ -1,0 +1,1 @@
+export { InflationScreen as default } from '@/components/Inflation/InflationScreen';
