@@ -29,7 +29,7 @@ export function readCoinGeckoReply(text: string): Quote[] {
     if (!coin || quotes.has(coin.id)) continue;
     quotes.set(coin.id, {
       coinId: coin.id,
-      symbol: coin.symbol ?? coin.id,
+      symbol: (coin.symbol ?? coin.id).toUpperCase(),
       name: coin.name ?? coin.id,
       price: coin.current_price,
       change24h: coin.price_change_percentage_24h,

@@ -21,12 +21,12 @@ export function quotesById(market: Market | null): Map<string, Quote> {
 }
 
 /** The time of the list's newest price, in milliseconds since 1970. */
-export function marketTime({ listed }: Market): number {
+function marketTime({ listed }: Market): number {
   return Math.max(0, ...listed.map(({ updatedAt }) => Date.parse(updatedAt)));
 }
 
-export function isOutOfDate(time: number): boolean {
-  return Date.now() - time > millisecondsInDay;
+export function isOutOfDate({ updatedAt }: Quote): boolean {
+  return Date.now() - Date.parse(updatedAt) > millisecondsInDay;
 }
 
 function withLastKnown(listed: Quote[], saved: Market | null): Market {

@@ -1,0 +1,1 @@
+export { CryptoScreen as default } from '@/components/Crypto/CryptoScreen';

@@ -1,0 +1,33 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FeedPlaceholder } from '@/components/Feed/FeedPlaceholder';
+import { Segmented } from '@/components/ui/Segmented';
+import { PortfolioTab } from './PortfolioTab';
+import { PricesTab } from './PricesTab';
+import { useMarket } from './useMarket';
+
+const TABS = ['prices', 'portfolio'] as const;
+
+export function CryptoScreen(): ReactNode {
+  const { t } = useTranslation();
+  const market = useMarket();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('prices');
+  const Tab = tab === 'prices' ? PricesTab : PortfolioTab;
+  return (
+    <Tab market={market}>
+      <Segmented
+        label={t('crypto.view')}
+        options={TABS.map((value) => ({ value, label: t(`crypto.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {!market.feed.data && (
+        <FeedPlaceholder
+          feeds={[market.feed]}
+          title={t('crypto.empty.title')}
+          message={t('crypto.empty.message')}
+        />
+      )}
+    </Tab>
+  );
+}
