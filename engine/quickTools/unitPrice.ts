@@ -1,22 +1,21 @@
 import { outOfRange, RESULT_TOO_LARGE, type Outcome } from '../failure';
-import { isAmount, isBetween, MAX_RESULT } from '../limits';
-import { roundWhole, toCents } from '../money';
+import { isAmount, MAX_RESULT } from '../limits';
+import { toCents } from '../money';
 
 export const QUANTITY_UNITS = ['g', 'kg', 'ml', 'l', 'piece'] as const;
 type QuantityUnit = (typeof QUANTITY_UNITS)[number];
 type BaseUnit = 'kg' | 'l' | 'piece';
 
-/** A quantity has at most three decimals. */
-export const MIN_QUANTITY = 0.001;
-export const MAX_QUANTITY = 1e9;
-
-const MEASURES: Record<QuantityUnit, { base: BaseUnit; thousandths: number }> = {
-  g: { base: 'kg', thousandths: 1 },
-  kg: { base: 'kg', thousandths: 1000 },
-  ml: { base: 'l', thousandths: 1 },
-  l: { base: 'l', thousandths: 1000 },
-  piece: { base: 'piece', thousandths: 1000 },
+const MEASURES: Record<QuantityUnit, { base: BaseUnit; inBase: number }> = {
+  g: { base: 'kg', inBase: 1000 },
+  kg: { base: 'kg', inBase: 1 },
+  ml: { base: 'l', inBase: 1000 },
+  l: { base: 'l', inBase: 1 },
+  piece: { base: 'piece', inBase: 1 },
 };
+
+/** Unit prices closer than this share of the higher one differ only by floating-point error. */
+const TIE = 2 ** -48;
 
 interface UnitPriceInput {
   priceA: number;
@@ -38,35 +37,31 @@ export interface UnitPriceResult {
   savingPct: number;
 }
 
-function millionthsOfBase(quantity: number, unit: QuantityUnit): number {
-  return roundWhole(quantity * 1000) * MEASURES[unit].thousandths;
+function pricePerBase(price: number, quantity: number, unit: QuantityUnit): number {
+  return (toCents(price) * MEASURES[unit].inBase) / (quantity * 100);
 }
 
 export function unitPrice(input: UnitPriceInput): Outcome<UnitPriceResult, 'unitsDiffer'> {
   const { priceA, quantityA, unitA, priceB, quantityB, unitB } = input;
   const failure = outOfRange({
     priceA: isAmount(priceA),
-    quantityA: isBetween(quantityA, MIN_QUANTITY, MAX_QUANTITY),
+    quantityA: isAmount(quantityA) && quantityA > 0,
     unitA: QUANTITY_UNITS.includes(unitA),
     priceB: isAmount(priceB),
-    quantityB: isBetween(quantityB, MIN_QUANTITY, MAX_QUANTITY),
+    quantityB: isAmount(quantityB) && quantityB > 0,
     unitB: QUANTITY_UNITS.includes(unitB),
   });
   if (failure) return failure;
   const per = MEASURES[unitA].base;
   if (MEASURES[unitB].base !== per) return { error: 'unitsDiffer', field: 'unitB' };
 
-  const [centsA, sizeA] = [toCents(priceA), millionthsOfBase(quantityA, unitA)];
-  const [centsB, sizeB] = [toCents(priceB), millionthsOfBase(quantityB, unitB)];
-  const unitPriceA = (centsA * 10_000) / sizeA;
-  const unitPriceB = (centsB * 10_000) / sizeB;
-  if (Math.max(unitPriceA, unitPriceB) > MAX_RESULT) return RESULT_TOO_LARGE;
+  const unitPriceA = pricePerBase(priceA, quantityA, unitA);
+  const unitPriceB = pricePerBase(priceB, quantityB, unitB);
+  const higher = Math.max(unitPriceA, unitPriceB);
+  if (higher > MAX_RESULT) return RESULT_TOO_LARGE;
 
-  // Compared as whole numbers, so that equal prices are a tie however they were written.
-  const a = BigInt(centsA) * BigInt(sizeB);
-  const b = BigInt(centsB) * BigInt(sizeA);
-  if (a === b) return { per, unitPriceA, unitPriceB, cheaper: null, savingPct: 0 };
-  const [lower, higher] = a < b ? [a, b] : [b, a];
-  const savingPct = Number((higher - lower) * 100n) / Number(higher);
-  return { per, unitPriceA, unitPriceB, cheaper: a < b ? 'A' : 'B', savingPct };
+  const prices = { per, unitPriceA, unitPriceB };
+  const gap = Math.abs(unitPriceA - unitPriceB);
+  if (gap <= higher * TIE) return { ...prices, cheaper: null, savingPct: 0 };
+  return { ...prices, cheaper: unitPriceA < unitPriceB ? 'A' : 'B', savingPct: (gap * 100) / higher };
 }

@@ -139,6 +139,7 @@ describe('unit price', () => {
     [[1, 1, 'l'], [0.5, 250, 'ml'], { per: 'l', unitPriceA: 1, unitPriceB: 2, cheaper: 'A', savingPct: 50 }],
     [[2.49, 100, 'piece'], [4.24, 200, 'piece'], { unitPriceA: 0.0249, unitPriceB: 0.0212, cheaper: 'B' }],
     [[0.1, 100, 'g'], [0.3, 0.3, 'kg'], { cheaper: null, savingPct: 0 }],
+    [[5, 0.0125, 'kg'], [5, 12.5, 'g'], { unitPriceA: 400, cheaper: null }],
     [[0, 1, 'l'], [0, 2, 'l'], { cheaper: null, savingPct: 0 }],
     [[1, 1, 'kg'], [1, 1, 'l'], { error: 'unitsDiffer' }],
     [[1e12, 1, 'g'], [1, 1, 'g'], { error: 'resultTooLarge' }],

@@ -1,0 +1,1 @@
+export { EarlyRepaymentScreen as default } from '@/components/EarlyRepayment/EarlyRepaymentScreen';

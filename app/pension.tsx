@@ -1,0 +1,1 @@
+export { PensionScreen as default } from '@/components/Pension/PensionScreen';

@@ -1,0 +1,1 @@
+export { QuickToolsScreen as default } from '@/components/QuickTools/QuickToolsScreen';
