@@ -1,7 +1,11 @@
+import type { Failure } from '../failure';
 import { type Bank, bankRatio, type Pair, pairBank, type RateTables, ratioValue } from './banks';
+import type { NoRateReason } from './convert';
+
+export const ALERT_DIRECTIONS = ['above', 'below'] as const;
 
 interface AlertInput {
-  direction: 'above' | 'below';
+  direction: (typeof ALERT_DIRECTIONS)[number];
   threshold: number;
   armed: boolean;
   rate: number;
@@ -14,11 +18,13 @@ export interface AlertRate {
 }
 
 /** The rate that an alert watches. It is never the other bank's, as a switch could look like a crossing. */
-export function alertRate(input: Pair & { tables: RateTables }): AlertRate | null {
+export function alertRate(input: Pair & { tables: RateTables }): AlertRate | Failure<NoRateReason> {
   const source = pairBank(input);
-  const day = source && input.tables[source];
-  const ratio = day && bankRatio(input, source, day);
-  return ratio ? { rate: ratioValue(ratio), source, date: day.date } : null;
+  if (!source) return { error: 'notPublished' };
+  const day = input.tables[source];
+  if (!day) return { error: 'noRates' };
+  const ratio = bankRatio(input, source, day);
+  return ratio ? { rate: ratioValue(ratio), source, date: day.date } : { error: 'notQuoted' };
 }
 
 /** An alert fires once the rate is strictly past its threshold, and is armed again once it is strictly back. */

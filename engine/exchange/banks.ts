@@ -1,3 +1,4 @@
+import { countries } from '../countries';
 import { isBetween } from '../limits';
 
 export const BANKS = ['ECB', 'BNR'] as const;
@@ -29,7 +30,12 @@ export interface Ratio {
 export const BASE_CURRENCY: Record<Bank, string> = { ECB: 'EUR', BNR: 'RON' };
 
 const UNPUBLISHED = ['ALL', 'MKD'];
-const FROM_BNR = ['RON', 'RSD', 'MDL', 'UAH', 'AED', 'EGP', 'RUB'];
+
+/** The currencies of the countries whose profile names the BNR, and three more that the ECB does not list. */
+const FROM_BNR = countries
+  .filter((country) => country.rateSource === 'BNR')
+  .map((country) => country.currency)
+  .concat('AED', 'EGP', 'RUB');
 
 /** Bosnia and Herzegovina's mark is pegged to the euro by law. */
 export const PEG = { currency: 'BAM', perEuro: 1.95583 };

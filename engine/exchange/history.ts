@@ -3,6 +3,7 @@ import { type Bank, bankRatio, type Pair, type RateDay, ratioValue } from './ban
 
 export const RATE_HISTORY_DAYS = 30;
 
+const FRESH_DAYS = 7;
 const DAY_MS = 86_400_000;
 
 export interface RateHistory {
@@ -12,6 +13,11 @@ export interface RateHistory {
   average: number;
   /** From the first point to the last. */
   changePct: number;
+}
+
+/** Age counts in calendar days from the rate's own date, however lately it was fetched. */
+export function isRateOutOfDate({ date, today }: { date: string; today: string }): boolean {
+  return Date.parse(today) - Date.parse(date) > FRESH_DAYS * DAY_MS;
 }
 
 /** The first of the 30 calendar days that end on `lastDay`. */

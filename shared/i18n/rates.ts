@@ -1,6 +1,6 @@
-import type { Pair } from '@/engine';
-
+import { type AlertRate, type Failure, isFailure, type NoRateReason, type Pair } from '@/engine';
 import type { Format } from './format';
+import type { Translate } from './i18n';
 
 /** `EUR/USD`, the price of one euro in dollars. */
 export function pairName({ from, to }: Pair): string {
@@ -11,4 +11,18 @@ export function pairName({ from, to }: Pair): string {
 export function thresholdText(format: Format, threshold: number): string {
   const [asRate, asTyped] = [format.rate(threshold), format.number(threshold)];
   return asTyped.length > asRate.length ? asTyped : asRate;
+}
+
+/** The rate that an alert watches, with its bank and day, or why there is none. */
+export function latestRateText(
+  t: Translate,
+  format: Format,
+  quote: AlertRate | Failure<NoRateReason>,
+): string {
+  if (isFailure(quote)) return t(`feed.noRate.${quote.error}`);
+  return t('alerts.latestRate', {
+    rate: format.rate(quote.rate),
+    bank: t(`converter.banks.${quote.source}`),
+    date: format.date(quote.date),
+  });
 }

@@ -8,6 +8,7 @@ import {
   currencyCodes,
   exchangeRate,
   firstPair,
+  isRateOutOfDate,
   pairSource,
   rateHistory,
 } from '@/engine';
@@ -116,6 +117,11 @@ describe('converting', () => {
   });
 });
 
+test('a rate is out of date from its eighth day', () => {
+  expect(isRateOutOfDate({ date: '2026-12-30', today: '2027-01-07' })).toBe(true);
+  expect(isRateOutOfDate({ date: '2026-12-31', today: '2027-01-07' })).toBe(false);
+});
+
 describe('the 30-day history', () => {
   const history = (days) => rateHistory({ from: 'EUR', to: 'USD', bank: 'ECB', days });
 
@@ -187,7 +193,7 @@ describe('alerts', () => {
   });
 
   test("never watch the other bank's rate", () => {
-    expect(alertRate({ from: 'EUR', to: 'RON', tables: { ECB } })).toBeNull();
+    expect(alertRate({ from: 'EUR', to: 'RON', tables: { ECB } })).toEqual({ error: 'noRates' });
     expect(alertRate({ from: 'EUR', to: 'RON', tables: both }).rate).toBe(5);
   });
 });

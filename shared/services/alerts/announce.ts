@@ -3,7 +3,7 @@ import type { Alert } from '@/shared/entities/alert';
 import type { Settings } from '@/shared/entities/settings';
 import { formatFor } from '@/shared/i18n/format';
 import { translatorFor } from '@/shared/i18n/i18n';
-import { pairName, thresholdText } from '@/shared/i18n/rates';
+import { latestRateText, pairName, thresholdText } from '@/shared/i18n/rates';
 import { checkPermission, notifier } from '@/shared/services/notifications';
 import type { Notice } from '@/shared/services/notifications/types';
 import { useDataStore } from '@/shared/stores/useDataStore';
@@ -37,9 +37,6 @@ function noticeOf({ alert, quote }: Crossing, { language, countryCode }: Setting
       pair: pairName(alert),
       threshold: thresholdText(format, alert.threshold),
     }),
-    body: t('common.labelled', {
-      label: t(`converter.rateOfDay.${quote.source}`, { date: format.date(quote.date) }),
-      text: format.rate(quote.rate),
-    }),
+    body: latestRateText(t, format, quote),
   };
 }

@@ -1,4 +1,4 @@
-import { alertRate, alertStep, type RateTables } from '@/engine';
+import { alertRate, alertStep, isFailure, type RateTables } from '@/engine';
 import type { Alert } from '@/shared/entities/alert';
 import { cachedRates } from '@/shared/services/rates/latestRates';
 import { changeData } from '@/shared/stores/useDataStore';
@@ -21,8 +21,8 @@ export async function checkAlerts(): Promise<void> {
 }
 
 function check(alert: Alert, tables: RateTables): { alert: Alert; crossing?: Crossing } {
-  const quote = alert.active ? alertRate({ ...alert, tables }) : null;
-  if (!quote) return { alert };
+  const quote = alertRate({ ...alert, tables });
+  if (!alert.active || isFailure(quote)) return { alert };
 
   switch (alertStep({ ...alert, rate: quote.rate })) {
     case 'fire':
