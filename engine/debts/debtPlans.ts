@@ -21,12 +21,13 @@ export interface DebtPlans<Debt> extends Record<DebtMethod, DebtPlan<Debt> | nul
 export function debtPlans<Debt extends DebtTerms>(input: {
   debts: readonly Debt[];
   budget: number;
-}): Outcome<DebtPlans<Debt>, 'tooManyDebts' | 'budgetTooLow' | 'neverPaidOff'> {
+}): Outcome<DebtPlans<Debt>, 'nothingOwed' | 'tooManyDebts' | 'budgetTooLow' | 'neverPaidOff'> {
   const invalid = outOfRange({ debts: input.debts.every(isDebt), budget: isAmount(input.budget) });
   if (invalid) return invalid;
 
   const debts = input.debts.filter(isOwed);
   const budget = toCents(input.budget);
+  if (debts.length === 0) return { error: 'nothingOwed' };
   if (debts.length > MAX_PLANNED_DEBTS) return { error: 'tooManyDebts' };
   if (budget < totalCents(debts, 'minPayment')) return { error: 'budgetTooLow', field: 'budget' };
 

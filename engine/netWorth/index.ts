@@ -1,3 +1,3 @@
 export * from './categories';
-export { type NetWorth, netWorth } from './netWorth';
+export { type NetWorth, netWorth, signedValue, worthOf } from './netWorth';
 export * from './snapshots';

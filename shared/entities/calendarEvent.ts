@@ -8,7 +8,7 @@ export const calendarEventSchema = z.object({
   title: textField,
   amount: z.nullable(amountField),
   currency: currencyField,
-  dueDate: dayField,
+  dueDate: dayField.check(z.refine((day) => day >= '1900-01-01' && day <= '2999-12-31')),
   repeat: z.enum(REPEATS),
   remind: z.boolean(),
 });

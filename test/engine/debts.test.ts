@@ -62,6 +62,7 @@ describe('debtPlans', () => {
   test('a settled debt asks for no minimum', () => {
     const { avalanche } = debtPlans({ debts: [{ ...card, balance: 0 }, sofa], budget: 50 });
     expect(orderOf(avalanche)).toEqual(['sofa 11']);
+    expect(debtPlans({ debts: [{ ...card, balance: 0 }], budget: 50 })).toEqual({ error: 'nothingOwed' });
   });
 
   test('refuses more debts than it can plan, and values out of range', () => {
@@ -92,7 +93,7 @@ describe('debtPlans', () => {
       fc.property(fc.array(anyDebt, { maxLength: 5 }), anyAmount, (debts, budget) => {
         const plans = debtPlans({ debts, budget });
         expectSane(plans);
-        for (const plan of [plans.avalanche, plans.snowball].filter((made) => made?.months > 0)) {
+        for (const plan of [plans.avalanche, plans.snowball].filter(Boolean)) {
           const paid = debts.reduce((sum, debt) => sum + cents(debt.balance), cents(plan.totalInterest));
           expect(Number((paid - 1n) / cents(budget)) + 1).toBe(plan.months);
           expect(plan.payoffOrder).toHaveLength(debts.filter((debt) => debt.balance > 0).length);

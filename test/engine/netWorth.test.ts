@@ -47,7 +47,7 @@ describe('netWorth', () => {
     expect(categories.map(({ category, total }) => `${category} ${total}`)).toEqual([
       'cash 3',
       'property 7',
-      'loans 40',
+      'loans -40',
     ]);
   });
 
@@ -56,7 +56,7 @@ describe('netWorth', () => {
     expect(netWorth({ items: [item('asset', 1e12)], currency: 'IDR', tables }).error).toBe('resultTooLarge');
   });
 
-  test('over the whole range, the categories add up to the totals', () => {
+  test('over the whole range, the categories add up to the total', () => {
     const anyCurrency = fc.constantFrom('EUR', 'USD', 'IDR', 'RON', 'BAM', 'ALL');
     const anyItem = fc
       .tuple(fc.constantFrom(...ITEM_KINDS), anyAmount, anyCurrency)
@@ -67,7 +67,7 @@ describe('netWorth', () => {
         expectSane(worth);
         fc.pre(worth.error !== 'resultTooLarge');
         const cents = worth.categories.reduce((sum, { total }) => sum + toCents(total), 0);
-        expect(cents).toBe(toCents(worth.assets) + toCents(worth.liabilities));
+        expect(cents).toBe(toCents(worth.total));
       }),
     );
   });

@@ -1,0 +1,1 @@
+export { NetWorthScreen as default } from '@/components/NetWorth/NetWorthScreen';
