@@ -11,7 +11,7 @@ interface CompareInput {
   tables: RateTables;
 }
 
-export interface ComparedRow {
+interface ComparedRow {
   measure: Measure;
   /** In the candidates' order. */
   values: (number | null)[];
@@ -32,7 +32,8 @@ export interface Comparison extends CommonBasis {
   /** The amounts and term that all candidates have in common. Those that differ are among the rows. */
   shared: ComparedRow[];
   rows: ComparedRow[];
-  isLikeForLike: boolean;
+  /** False when the terms or amounts differ so that totals would mislead. */
+  ranksTotals: boolean;
   best: 'lowest' | 'highest';
   /** One for each measure that is fair to rank, the most telling first. */
   verdicts: Verdict[];
@@ -69,7 +70,7 @@ export function compare({ tool, candidates, currency, tables }: CompareInput): C
     ...common,
     shared: basis.filter(isSame).map(rowOf),
     rows: [...basis.filter((measure) => !isSame(measure)), ...results].map(rowOf),
-    isLikeForLike: basis.every(isSame),
+    ranksTotals: deciders.every(({ needsSame }) => needsSame.every(isSame)),
     best,
     verdicts: deciders.flatMap(({ measure, needsSame }) => {
       const ranking =

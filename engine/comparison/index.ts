@@ -1,4 +1,4 @@
 export type { Candidate } from './commonBasis';
-export { compare, rankValues, type ComparedRow, type Comparison, type Verdict } from './compare';
+export { compare, rankValues, type Comparison, type Verdict } from './compare';
 export { leaseFigures, loanFigures, savingsFigures } from './figures';
 export { COMPARED_TOOLS, MEASURE_UNITS, type ComparedTool, type Measure } from './measures';

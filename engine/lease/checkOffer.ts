@@ -15,9 +15,9 @@ export interface CheckOfferInput extends LeaseRateInput {
 export interface PrintedRateCheck {
   /**
    * The printed rate gives the quoted payment as entered (`matches`), or under other terms (`otherTerms`),
-   * or is the APR with the fees in it (`isApr`), or does none of these (`unexplained`).
+   * or is the APR with the fees in it (`isApr`), or else the offer is `dearer` or `cheaper` than it.
    */
-  verdict: 'matches' | 'otherTerms' | 'isApr' | 'unexplained';
+  verdict: 'matches' | 'otherTerms' | 'isApr' | 'dearer' | 'cheaper';
   ratePct: number;
   /** What the printed rate gives under the terms as entered. */
   payment: number;
@@ -62,7 +62,8 @@ function checkPrintedRate(
   const matchingTerms = findMatchingTerms({ ...contract, payment: quoted }, ratePct);
   if (matchingTerms.length > 0) return { ...check, verdict: 'otherTerms', matchingTerms };
   const isApr = aprPct !== null && Math.abs(aprPct - ratePct) <= APR_TOLERANCE;
-  return { ...check, verdict: isApr ? 'isApr' : 'unexplained', matchingTerms };
+  const unexplained = monthlyGap > 0 ? 'dearer' : 'cheaper';
+  return { ...check, verdict: isApr ? 'isApr' : unexplained, matchingTerms };
 }
 
 /** What a quoted payment costs, and whether the rate printed beside it is true. */

@@ -57,7 +57,7 @@ describe('leases', () => {
     const [first, second] = valuesOf(result, 'totalIfBought');
     expect(result.verdicts[0].lead).toBeCloseTo(second - first, 6);
     expect(result.shared.map(({ measure }) => measure)).toEqual(['price', 'months']);
-    expect(result.isLikeForLike).toBe(true);
+    expect(result.ranksTotals).toBe(true);
   });
 
   test('a short term does not win on its smaller total', () => {
@@ -67,12 +67,12 @@ describe('leases', () => {
       ['aprPct', 1],
     ]);
     expect(valuesOf(result, 'months')).toEqual([24, 36]);
-    expect(result.isLikeForLike).toBe(false);
+    expect(result.ranksTotals).toBe(false);
   });
 
   test('other currencies are converted before they are ranked', () => {
     const result = comparing('leasing', [offer(), offer(carInLei, { currency: 'RON' })]);
-    expect(result).toMatchObject({ currency: 'EUR', rateDate: '2027-01-06', isLikeForLike: true });
+    expect(result).toMatchObject({ currency: 'EUR', rateDate: '2027-01-06', ranksTotals: true });
     expect(winnersOf(result)[0]).toEqual(['totalIfBought', 1]);
   });
 

@@ -81,7 +81,7 @@ test('it leaves out a term that makes no difference', () => {
 
 test('where no terms fit, it sizes the gap as a fee at signing', () => {
   expect(checkOffer({ ...mg, printedRatePct: 6.72 }).printedRate).toMatchObject({
-    verdict: 'unexplained',
+    verdict: 'dearer',
     payment: 183.59,
     monthlyGap: 37.81,
   });

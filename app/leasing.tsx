@@ -1,0 +1,1 @@
+export { LeasingScreen as default } from '@/components/Leasing/LeasingScreen';
