@@ -21,7 +21,7 @@ export function grossSalary(input: GrossSalaryInput): Outcome<Salary, PayrollErr
   if (isFailure(payroll)) return payroll;
   const [field, net, run, unit] =
     'netMonthly' in input
-      ? ['netMonthly', input.netMonthly, payroll.ordinaryRun, salaryRules[payroll.country].payslipUnit]
+      ? ['netMonthly', input.netMonthly, payroll.runs[0], salaryRules[payroll.country].payslipUnit]
       : ['netAnnual', input.netAnnual, YEARLY, CENT];
   if (!isAmount(net)) return { error: 'outOfRange', field };
 

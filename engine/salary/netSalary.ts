@@ -54,7 +54,7 @@ export function netSalary(input: NetSalaryInput): Outcome<Salary, PayrollError> 
   if (isFailure(payroll)) return payroll;
   const [field, grossAnnual] =
     'grossMonthly' in input
-      ? ['grossMonthly', input.grossMonthly * payroll.ordinaryRun.perYear]
+      ? ['grossMonthly', input.grossMonthly * payroll.runs[0].perYear]
       : ['grossAnnual', input.grossAnnual];
   return outOfRange({ [field]: isAmount(grossAnnual) }) ?? salaryAt(payroll, grossAnnual);
 }

@@ -30,6 +30,11 @@ export function completeOptions(
   return { options };
 }
 
+/** False for an option that the other choices make pointless, such as a household under a flat rate. */
+export function optionHasEffect({ onlyIf = {} }: SalaryOptionRule, options: Partial<SalaryOptions>): boolean {
+  return Object.entries(onlyIf).every(([name, value]) => options[name] === value);
+}
+
 /** The entry for an option's value, in a table that lists every value that the option allows. */
 export function entryFor<Table extends object>(table: Table, value: string | number): Table[keyof Table] {
   return table[value as keyof Table];

@@ -13,9 +13,10 @@ import {
   type OptionsOf,
   type SalaryCountry,
   type SalaryOptions,
+  type SalaryOptionValue,
   salaryRules,
 } from './ruleSets';
-import type { Assessment, PayRun } from './types';
+import type { Assessment, PayPeriod } from './types';
 
 type Assess<Options> = (gross: number, options: Options) => Assessment;
 
@@ -39,7 +40,7 @@ export type PayrollError = OptionError | 'unsupportedCountry';
 /** One country's rules applied to one employee's situation, for any gross. */
 export interface Payroll {
   country: SalaryCountry;
-  ordinaryRun: PayRun;
+  runs: Assessment['runs'];
   yearAt: (grossAnnual: number) => PayYear;
 }
 
@@ -55,5 +56,11 @@ export function payrollFor({ country, options }: Employee): Payroll | Failure<Pa
     const gross = roundToCent(grossAnnual);
     return { gross, payslipUnit, assessment: assess(gross, completed.options) };
   };
-  return { country, ordinaryRun: yearAt(0).assessment.runs[0], yearAt };
+  return { country, runs: yearAt(0).assessment.runs, yearAt };
+}
+
+/** The periods shorter than a year that a result will have, which are known before the pay is. */
+export function salaryPeriods(country: SalaryCountry, payments: SalaryOptionValue | undefined): PayPeriod[] {
+  const payroll = payrollFor({ country, options: payments === undefined ? {} : { payments } });
+  return isFailure(payroll) ? [] : payroll.runs.map(({ period }) => period);
 }

@@ -23,10 +23,14 @@ export type OptionsOf<Country extends SalaryCountry, Rules = RuleSets[Country]['
 export interface SalaryOptionRule {
   default: SalaryOptionValue;
   values?: readonly (string | number)[];
+  /** The proper names of `values`, which are the same in every language. */
+  names?: Record<string, string>;
   max?: number;
   step?: number;
   /** "percent" or "money"; a count has none. */
   unit?: string;
+  /** The most that a dependant may earn in a year, for the option's hint. */
+  incomeLimit?: number;
   /** Another option that this one cannot exceed. */
   atMost?: string;
   /** The option has an effect only while these others have these values. */

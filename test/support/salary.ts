@@ -2,8 +2,6 @@ import fc from 'fast-check';
 import { salaryCountries, salaryRules } from '@/engine';
 import { anyAmount } from './arbitraries';
 
-export const cents = (amount) => Math.round(amount * 100);
-
 function anyValue({ default: initial, values, max, step = 0.01 }) {
   if (values) return fc.constantFrom(...values);
   if (typeof initial === 'boolean') return fc.boolean();

@@ -1,5 +1,6 @@
 import { netSalary } from '@/engine';
-import { cents, testEveryCountry } from '../../support/salary';
+import { cents } from '../../support/exact';
+import { testEveryCountry } from '../../support/salary';
 import { expectSane } from '../../support/sane';
 
 const sum = (items) => items.reduce((total, item) => total + cents(item.amount), 0);
