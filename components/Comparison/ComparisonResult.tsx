@@ -69,7 +69,7 @@ export function ComparisonResult({
       {verdicts.length > 0 && <VerdictCard verdicts={verdicts} />}
       <Inline>
         <Text variant="label" color="textMuted" grow testID="basis">
-          {basis.map(({ label, text }) => `${label}${t('common.colon')} ${text}`).join(' · ')}
+          {basis.map((line) => t('common.labelled', line)).join(' · ')}
         </Text>
         <Badge tone="positive" icon={Check} label={bestLabel} />
       </Inline>

@@ -14,7 +14,13 @@ export function PayoffOrder({ plans }: { plans: DebtPlans<Debt> }): ReactNode {
     <Card title={t('debts.payoffOrder')}>
       <Inline align="flex-start" gap="lg">
         {DEBT_METHODS.map((method) => (
-          <Stack key={method} grow role="list" aria-label={t(`debts.methods.${method}`)} testID={`result-payoffOrder-${method}`}>
+          <Stack
+            key={method}
+            grow
+            role="list"
+            aria-label={t(`debts.methods.${method}`)}
+            testID={`result-payoffOrder-${method}`}
+          >
             {plans[method]?.payoffOrder.map(({ debt, month }, place) => (
               <View key={debt.id} role="listitem" accessible>
                 <Text variant="label" weight="medium">{`${place + 1}. ${debt.name}`}</Text>

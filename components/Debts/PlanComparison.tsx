@@ -18,7 +18,10 @@ export function PlanComparison({ planner }: { planner: Planner }): ReactNode {
   return (
     <Stack gap="md" testID="plans">
       <SideBySide
-        columns={DEBT_METHODS.map((method) => ({ title: t(`debts.methods.${method}`), caption: t(`debts.rules.${method}`) }))}
+        columns={DEBT_METHODS.map((method) => ({
+          title: t(`debts.methods.${method}`),
+          caption: t(`debts.rules.${method}`),
+        }))}
         rows={[
           {
             name: 'months',

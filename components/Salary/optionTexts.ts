@@ -46,7 +46,7 @@ export function wordedOptions(country: SalaryCountry, t: Translate, format: Form
     function sumUp(value: SalaryOptionValue | undefined): string | undefined {
       if (choices) return choices.find((choice) => choice.value === value)?.label;
       if (!value) return text('off');
-      return value === true ? label : `${label}${t('common.colon')} ${written(value)}`;
+      return value === true ? label : t('common.labelled', { label, text: written(value) });
     }
 
     return { name, rule, label, hint: text('hint'), choices, sumUp };

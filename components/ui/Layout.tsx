@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { type FlexStyle, View, type ViewProps } from 'react-native';
-import type { space} from '@/shared/theme';
+import type { space } from '@/shared/theme';
 import { useTextScale } from '@/shared/theme';
 import { gaps, styles } from './Layout.styles';
 

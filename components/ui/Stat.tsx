@@ -9,6 +9,8 @@ export interface Figure {
   name: string;
   label: string;
   text: string | null | undefined;
+  /** In place of the test id that the name gives. */
+  testID?: string;
 }
 
 interface StatProps extends Figure {
@@ -17,18 +19,14 @@ interface StatProps extends Figure {
 }
 
 /** A small label over its figure. */
-export const Stat = memo(function Stat({ name, label, text, onHero, color }: StatProps): ReactNode {
+export const Stat = memo(function Stat(props: StatProps): ReactNode {
+  const { name, label, text, onHero, color, testID = `result-${name}` } = props;
   return (
     <View accessible>
       <Text variant="caption" color={onHero ? 'onHeroMuted' : 'textMuted'}>
         {label}
       </Text>
-      <Text
-        variant="value"
-        tabular
-        color={onHero ? 'onHero' : color}
-        testID={text ? `result-${name}` : undefined}
-      >
+      <Text variant="value" tabular color={onHero ? 'onHero' : color} testID={text ? testID : undefined}>
         {text ?? '–'}
       </Text>
     </View>

@@ -84,7 +84,11 @@ for (const [before, after] of [
     await app.open('/countries/PL', { settings: { language: 'es', currency: before } });
     await app.tap('use-country');
     await expect(app.id('hero')).toContainText('Su país');
-    expect((await app.stored()).settings).toMatchObject({ language: 'es', countryCode: 'PL', currency: after });
+    expect((await app.stored()).settings).toMatchObject({
+      language: 'es',
+      countryCode: 'PL',
+      currency: after,
+    });
   });
 }
 

@@ -26,7 +26,12 @@ test('a link fills the form, and half a cent rounds up', async ({ app }) => {
 
 test('the chips are the country’s rates, and follow the typed one', async ({ app }) => {
   await app.open('/vat', { settings: { countryCode: 'FR' } });
-  await expect(app.id(/^option-\d/)).toHaveText(['20% standard', '10% reduced', '5.5% reduced', '2.1% reduced']);
+  await expect(app.id(/^option-\d/)).toHaveText([
+    '20% standard',
+    '10% reduced',
+    '5.5% reduced',
+    '2.1% reduced',
+  ]);
   await app.tap('option-5.5');
   await expect(app.result('gross')).toHaveText('€105.50');
   await app.fill({ ratePct: '2,1' });
@@ -36,7 +41,9 @@ test('the chips are the country’s rates, and follow the typed one', async ({ a
   await expect(app.id(/^result-/)).toHaveCount(0);
 });
 
-test('the country chip brings that country’s rates and currency, and leaves the settings', async ({ app }) => {
+test('the country chip brings that country’s rates and currency, and leaves the settings', async ({
+  app,
+}) => {
   await app.open('/vat');
   await app.fill({ amount: 200 });
   await app.tap('option-7');

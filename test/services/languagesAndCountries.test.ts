@@ -1,7 +1,15 @@
 import { draftsFrom } from '@/components/Form/drafts';
 import { readForm } from '@/components/Form/readForm';
 import { vatCalculator } from '@/components/Vat/vatCalculator';
-import { countries, currencyCodes, firstPair, isSalaryCountry, issuerOf, pairBank, parseNumber } from '@/engine';
+import {
+  countries,
+  currencyCodes,
+  firstPair,
+  isSalaryCountry,
+  issuerOf,
+  pairBank,
+  parseNumber,
+} from '@/engine';
 import { formatFor } from '@/shared/i18n/format';
 import { translatorFor } from '@/shared/i18n/i18n';
 import { LANGUAGES } from '@/shared/i18n/languages';
@@ -40,7 +48,9 @@ describe.each(LANGUAGES)('in %s', (language) => {
           ...currencyCodes.map((currency) => ['amount', value, format.money(value, currency)]),
         ]),
       ];
-      const misread = written.filter(([kind, value, text]) => parseNumber({ text, kind, locale }).value !== value);
+      const misread = written.filter(
+        ([kind, value, text]) => parseNumber({ text, kind, locale }).value !== value,
+      );
       expect(misread).toEqual([]);
     });
 
