@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { salaryCountries, salaryRules } from '@/engine';
 import { anyAmount } from './arbitraries';
+import { cents as exactCents } from './exact';
+
+export const cents = (amount) => Number(exactCents(amount));
 
 function anyValue({ default: initial, values, max, step = 0.01 }) {
   if (values) return fc.constantFrom(...values);

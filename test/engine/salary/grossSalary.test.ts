@@ -2,8 +2,7 @@ import { grossSalary, netSalary } from '@/engine';
 import { payrollFor } from '@/engine/salary/payroll';
 import { netIn, YEARLY } from '@/engine/salary/payslip';
 import { lowestReaching } from '@/engine/salary/solver';
-import { cents } from '../../support/exact';
-import { testEveryCountry } from '../../support/salary';
+import { cents, testEveryCountry } from '../../support/salary';
 
 /** Up to this gross the answer is the lowest to the cent; above it, to one step of Spain's rate. */
 const lowestAtMost = (gross) => (gross <= 1e6 ? gross : gross * 1.0003);

@@ -1,6 +1,5 @@
 import { netSalary } from '@/engine';
-import { cents } from '../../support/exact';
-import { testEveryCountry } from '../../support/salary';
+import { cents, testEveryCountry } from '../../support/salary';
 import { expectSane } from '../../support/sane';
 
 const sum = (items) => items.reduce((total, item) => total + cents(item.amount), 0);
