@@ -8,6 +8,12 @@ type Draft<List extends ListName> = Omit<PersonalData[List][number], 'id'>;
 
 const FORTNIGHTS = 26;
 
+const LEASE_OFFERS = [
+  { name: 'Dealer', downPayment: 7_000, residual: 15_750, annualRatePct: 5.9, upfrontFees: 490 },
+  { name: 'Bank', downPayment: 7_000, residual: 14_000, annualRatePct: 5.2, upfrontFees: 250 },
+  { name: 'Online', downPayment: 3_500, residual: 17_500, annualRatePct: 6.4, upfrontFees: 0 },
+];
+
 function withIds<List extends ListName>(list: List, drafts: Draft<List>[]): ({ id: string } & Draft<List>)[] {
   return drafts.map((draft, index) => ({ id: `${list}-${index + 1}`, ...draft }));
 }
@@ -35,6 +41,13 @@ export function demoData(day: string): PersonalData {
         inputs: { principal: 280_000, annualRatePct: 3.4, months: 240, upfrontFees: 1_500 },
         createdAt: daysAgo(11),
       },
+      ...LEASE_OFFERS.map(({ name, ...terms }) => ({
+        tool: 'leasing',
+        name,
+        currency,
+        inputs: { price: 35_000, months: 36, ...terms },
+        createdAt: daysAgo(6),
+      })),
       {
         tool: 'savings',
         name: 'University fund',

@@ -2,4 +2,4 @@ const { bundle } = require('./bundle');
 const { installPackages } = require('./install');
 
 installPackages();
-bundle({ services: 'live', platform: 'all', folder: 'dist' });
+bundle({ services: 'live', platforms: ['all'], folder: 'dist' });

@@ -2,18 +2,13 @@ const { run } = require('./run');
 
 /**
  * Exports production bundles, with source maps so that a test can see what went into them.
- * @param {{ services: 'live' | 'standin', platform: 'all' | 'web', folder: string }} options
+ * @param {{ services: 'live' | 'standin', platforms: string[], folder: string, project?: string }} options
  */
-function bundle({ services, platform, folder }) {
+function bundle({ services, platforms, folder, project = '.' }) {
+  const flags = [...platforms.flatMap((platform) => ['--platform', platform]), '--source-maps'];
   // The Hermes compiler ships no binary for Linux on Arm.
-  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  run(
-    'npx',
-    ['expo', 'export', '--platform', platform, '--output-dir', folder, '--source-maps', ...bytecode],
-    {
-      FLORIN_SERVICES: services,
-    },
-  );
+  if (process.platform === 'linux' && process.arch === 'arm64') flags.push('--no-bytecode');
+  run('npx', ['expo', 'export', project, '--output-dir', folder, ...flags], { FLORIN_SERVICES: services });
 }
 
 module.exports = { bundle };

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoMatch } from '@/components/Places/NoMatch';
+import { NoMatch } from '@/components/ui/NoMatch';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { countries } from '@/engine';

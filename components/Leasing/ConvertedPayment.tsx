@@ -5,6 +5,7 @@ import { Flag } from '@/components/Places/Flag';
 import { RowGroup } from '@/components/ui/Card';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { convertCurrency, exchangeRate, isFailure } from '@/engine';
+import { noRateText } from '@/shared/i18n/rates';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { useRates } from '@/shared/services/rates/useRates';
 import { size } from '@/shared/theme';
@@ -29,10 +30,9 @@ export function ConvertedPayment({ calculator, to }: PartProps & { to: string })
   function texts(): Pick<RowProps, 'title' | 'subtitle'> {
     const rate = exchangeRate(pair);
     if (isFailure(rate)) {
-      const reason = rate.error === 'notPublished' || rate.error === 'noRates' ? rate.error : 'notQuoted';
       return {
         title: t('leasing.notConverted', { currency: to }),
-        subtitle: loading ? t('feed.loading') : t(`feed.noRate.${reason}`),
+        subtitle: loading ? t('feed.loading') : noRateText(t, rate),
       };
     }
     const amount = converted(payment);

@@ -17,8 +17,8 @@ export function NotificationsBanner(): ReactNode {
 
   async function switchOn(): Promise<void> {
     const error = await changeSettings(() => ({ notificationsEnabled: true }));
-    if (error) toast.error(t(`storage.errors.${error}`));
-    else await askPermission();
+    toast.ifUnsaved(error);
+    if (!error) await askPermission();
   }
 
   /** Once refused, the system no longer asks, and only its settings can grant the permission. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picker } from '@/components/ui/Picker';
-import { currencyOf } from '@/shared/services/countryCurrency';
+import { currencyOf } from '@/shared/services/places/profileToday';
 import { findCurrencies, MAJOR_CURRENCIES } from '@/shared/services/places/find';
 import { useSettings } from '@/shared/stores/settings';
 import { currencyOption } from './options';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Place } from '@/components/Calculator/usePlace';
 import { BANKS, convertCurrency, isFailure } from '@/engine';
+import { noRateText } from '@/shared/i18n/rates';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { useFeeds } from '@/shared/services/feed/useFeed';
 import { latestRatesFeed } from '@/shared/services/rates/rateFeeds';
@@ -31,9 +32,7 @@ export function useAllowance({ country, currency }: Place): Allowance {
     return { amount: converted, note };
   }
 
-  const { error } = conversion;
   if (feeds.some((feed) => feed.status === 'loading'))
     return { note: t('savings.allowanceNotes.loading', { allowance }) };
-  const reason = t(`feed.noRate.${error === 'notPublished' || error === 'noRates' ? error : 'notQuoted'}`);
-  return { note: t('savings.allowanceNotes.noRate', { allowance, reason }) };
+  return { note: t('savings.allowanceNotes.noRate', { allowance, reason: noRateText(t, conversion) }) };
 }

@@ -5,7 +5,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { Caption } from '@/components/ui/Text';
 import { LANGUAGE_NAMES } from '@/shared/i18n/languages';
 import { countryName } from '@/shared/i18n/places';
-import { currencyOf } from '@/shared/services/countryCurrency';
+import { currencyOf } from '@/shared/services/places/profileToday';
 import { findCurrencies, MAJOR_CURRENCIES } from '@/shared/services/places/find';
 import { setCurrency, useSettings } from '@/shared/stores/settings';
 import { Step, type StepPosition } from './Step';

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NoMatch } from '@/components/Places/NoMatch';
+import { NoMatch } from '@/components/ui/NoMatch';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline, Stack } from '@/components/ui/Layout';

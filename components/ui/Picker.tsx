@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,9 @@ import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/shared/theme';
 import { GroupedRow } from './Card';
-import { EmptyState } from './EmptyState';
 import { useStyles as useFieldStyles } from './Field.styles';
 import { IconTile } from './IconTile';
+import { NoMatch } from './NoMatch';
 import type { Option } from './option';
 import { OptionRow } from './OptionRow';
 import { useStyles } from './Picker.styles';
@@ -93,9 +92,7 @@ export function Picker({
             {title}
           </Text>
         ),
-        ListEmptyComponent: (
-          <EmptyState icon={SearchX} title={t('common.noMatch')} message={t('common.noMatchHint')} />
-        ),
+        ListEmptyComponent: <NoMatch />,
         renderItem: ({ item, index }) => (
           <GroupedRow index={index} count={options.length}>
             <OptionRow option={item as Option} chosen={item.value === value} onPick={pick} />

@@ -13,13 +13,25 @@ export function thresholdText(format: Format, threshold: number): string {
   return asTyped.length > asRate.length ? asTyped : asRate;
 }
 
+/** Why a conversion gave no figure. */
+export function noRateText(
+  t: Translate,
+  { error }: Failure<NoRateReason | 'outOfRange' | 'resultTooLarge'>,
+): string {
+  return t(
+    error === 'outOfRange' || error === 'resultTooLarge'
+      ? 'calculator.resultTooLarge'
+      : `feed.noRate.${error}`,
+  );
+}
+
 /** The rate that an alert watches, with its bank and day, or why there is none. */
 export function latestRateText(
   t: Translate,
   format: Format,
   quote: AlertRate | Failure<NoRateReason>,
 ): string {
-  if (isFailure(quote)) return t(`feed.noRate.${quote.error}`);
+  if (isFailure(quote)) return noRateText(t, quote);
   return t('alerts.latestRate', {
     rate: format.rate(quote.rate),
     bank: t(`converter.banks.${quote.source}`),

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { countries } from '@/engine/countries';
 import type { Settings } from '@/shared/entities/settings';
 import { type Language, LANGUAGES } from '@/shared/i18n/languages';
-import { currencyOf } from './countryCurrency';
+import { currencyOf } from './places/profileToday';
 
 /** For a device whose region is none of the app's countries. */
 const LIKELIEST_COUNTRY: Record<Language, string> = {

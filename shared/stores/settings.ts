@@ -1,6 +1,6 @@
 import type { Settings } from '@/shared/entities/settings';
 import type { Language } from '@/shared/i18n/languages';
-import { currencyOf } from '@/shared/services/countryCurrency';
+import { currencyOf } from '@/shared/services/places/profileToday';
 import { changeData, type SaveError, useDataStore } from './useDataStore';
 
 export function useSettings(): Settings {

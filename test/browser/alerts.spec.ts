@@ -1,29 +1,7 @@
 import { anAlert } from '../support/alerts';
 import { expect, test } from './app';
 import { answerBanks } from './feeds';
-
-/** Takes the place of the browser's notifications. `answer` is what the user says when asked. */
-async function watchNotifications(page, answer) {
-  const seen = { questions: 0, titles: [] };
-  await page.exposeFunction('noteQuestion', () => (seen.questions += 1));
-  await page.exposeFunction('noteTitle', (title) => seen.titles.push(title));
-  await page.addInitScript((permission) => {
-    window.Notification = class {
-      static get permission() {
-        return sessionStorage.getItem('permission') ?? 'default';
-      }
-      static async requestPermission() {
-        sessionStorage.setItem('permission', permission);
-        await window.noteQuestion();
-        return permission;
-      }
-      constructor(title) {
-        window.noteTitle(title);
-      }
-    };
-  }, answer);
-  return seen;
-}
+import { watchNotifications } from './notifications';
 
 async function createAlert(app, threshold) {
   await app.tap('add-entry');
@@ -50,13 +28,13 @@ test('acceptance 7: rate alert', async ({ app, page }) => {
   await createAlert(app, '0.5');
   await expect(app.id('entry')).toContainText('EUR/USD above 0.5000');
   await refreshTo(app, page, '1.1100');
-  await expect.poll(() => seen.titles).toEqual(['EUR/USD is above 0.5000']);
+  await expect.poll(() => seen.shown).toHaveLength(1);
 
   await refreshTo(app, page, '1.1200');
   await page.reload();
   await refreshTo(app, page, '1.1300');
   await expect(app.id('triggered')).toHaveText('Triggered on 7 Jan 2027');
-  expect(seen).toEqual({ questions: 1, titles: ['EUR/USD is above 0.5000'] });
+  expect(seen).toMatchObject({ questions: 1, shown: [{ title: 'EUR/USD is above 0.5000' }] });
 });
 
 test('with permission denied, a crossing shows in the app under the banner', async ({ app, page }) => {
@@ -67,7 +45,7 @@ test('with permission denied, a crossing shows in the app under the banner', asy
   await refreshTo(app, page, '1.2100');
   await expect(app.id('toast')).toContainText('EUR/USD is above 1.2000');
   await expect(app.id('triggered')).toBeVisible();
-  expect(seen.titles).toEqual([]);
+  expect(seen.shown).toEqual([]);
 
   await refreshTo(app, page, '1.1900');
   await expect(app.id('triggered')).toBeHidden();

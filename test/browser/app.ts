@@ -1,11 +1,17 @@
 import { test as base, expect } from '@playwright/test';
-import { seedDevice } from '../support/deviceData';
+import { storageOf } from '../support/deviceData';
 import { serve } from '../support/serve';
 
 export { expect };
 
 /** The page's clock starts here, a Thursday, and runs on. */
 export const NOW = '2027-01-07T10:00:00+01:00';
+
+/** Runs in the page, and only once, so that a reload is a restart. */
+function seedOnce(items) {
+  if (!sessionStorage.seeded) Object.assign(localStorage, items);
+  sessionStorage.seeded = true;
+}
 
 function driverOf(page, origin) {
   // Screens lower in the stack stay in the page, hidden.
@@ -20,7 +26,7 @@ function driverOf(page, origin) {
     visit: (route) => page.goto(origin + route),
     /** The same on a device past First run: English, Germany and EUR, unless `settings` says otherwise. */
     async open(route, device) {
-      await seedDevice(page, device);
+      await page.addInitScript(seedOnce, storageOf(device));
       await page.goto(origin + route);
     },
     async fill(texts) {

@@ -1,5 +1,5 @@
 import { expect, test } from './app';
-import { recordNotifications } from './notifications';
+import { watchNotifications } from './notifications';
 
 const rent = {
   id: 'rent',
@@ -70,7 +70,7 @@ for (const [timezoneId, day, nineOClock] of [
     test.use({ timezoneId, now: '2027-03-01T05:00:00Z' });
 
     test(`${day} stays that day, and its reminder comes at ${nineOClock} UTC`, async ({ app, page }) => {
-      const shown = await recordNotifications(page);
+      const { shown } = await watchNotifications(page);
       await app.open('/calendar');
       await app.tap(`day-${day}`);
       await app.tap('add-entry');
@@ -81,9 +81,9 @@ for (const [timezoneId, day, nineOClock] of [
       expect((await app.stored()).events[0].dueDate).toBe(day);
 
       await page.clock.pauseAt(Date.parse(`${day}T${nineOClock}Z`) - 60_000);
-      expect(await shown()).toEqual([]);
+      expect(shown).toEqual([]);
       await page.clock.fastForward('02:00');
-      expect(await shown()).toEqual([{ title: 'Rent', body: `Due on ${Number(day.slice(8))} Mar 2027` }]);
+      await expect.poll(() => shown).toEqual([{ title: 'Rent', body: `Due on ${Number(day.slice(8))} Mar 2027` }]);
     });
   });
 }
@@ -92,7 +92,7 @@ test('permission is asked for on saving a reminder, and a refusal shows the bann
   app,
   page,
 }) => {
-  await recordNotifications(page, { answer: 'denied' });
+  await watchNotifications(page, 'denied');
   await app.open('/calendar', { events: [{ ...rent, remind: false }] });
   await app.tap('entry');
   await app.tap('switch-remind');
@@ -104,7 +104,7 @@ test('permission is asked for on saving a reminder, and a refusal shows the bann
 });
 
 test('the banner switches notifications back on', async ({ app, page }) => {
-  await recordNotifications(page);
+  await watchNotifications(page);
   await app.open('/calendar', { settings: { notificationsEnabled: false }, events: [rent] });
   await expect(app.id('notifications-banner')).toContainText('switched off in Settings');
   await app.tap('allow-notifications');

@@ -1,6 +1,6 @@
 import { ecbFile } from '../support/rateFiles';
 import { expect, test } from './app';
-import { answerBanks, reply } from './feeds';
+import { answerBanks, faultsOf } from './feeds';
 
 const DOLLARS = '/converter?amount=100&from=EUR&to=USD';
 const unreachable = (route) => route.abort('internetdisconnected');
@@ -58,14 +58,7 @@ test('reconnecting fetches the rates with no tap', async ({ app, page, context }
 const NEWER = ecbFile({ '2027-01-07': { USD: 9 } });
 
 for (const [fault, ecb] of Object.entries({
-  'a reset': (route) => route.abort('connectionreset'),
-  'status 403': (route) => reply(route, NEWER, 403),
-  'status 429': (route) => reply(route, NEWER, 429),
-  'status 500': (route) => reply(route, NEWER, 500),
-  'HTML with status 200': '<html><body>Welcome</body></html>',
-  'an empty body': '',
-  'a cut-off body': NEWER.slice(0, -20),
-  'an oversized body': NEWER + ' '.repeat(3_000_000),
+  ...faultsOf(NEWER),
   'zero and negative rates': { '2027-01-07': { USD: 0, GBP: -1 } },
   'an older reply': { '2027-01-05': { USD: 9 } },
 })) {

@@ -1,5 +1,4 @@
 import { demoData } from '../../dev/demoData';
-import { seedDevice } from '../support/deviceData';
 import { expect, test } from './app';
 import { breakStorage, exportFile, mendStorage } from './device';
 
@@ -15,9 +14,8 @@ test('a failed read shows no First run, and Retry opens the screen that was aske
   page,
   app,
 }) => {
-  await seedDevice(page, { scenarios });
   await page.addInitScript(breakStorage, 'getItem');
-  await app.visit('/scenarios');
+  await app.open('/scenarios', { scenarios });
   await expect(app.id('storage-failed')).toContainText('could not be read');
   await app.tap('retry');
   await expect(app.id('toast')).toContainText('still cannot be read');

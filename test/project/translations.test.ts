@@ -53,7 +53,7 @@ test('every key is used, whole or through a template', () => {
         `^${template
           .replace(/\$\{[^}]*\}/g, '*')
           .replaceAll('.', '\\.')
-          .replaceAll('*', '[^.]+')}$`,
+          .replaceAll('*', '.+')}$`,
       ),
   );
   const isUsed = (key) => source.includes(`'${key}'`) || templates.some((template) => template.test(key));

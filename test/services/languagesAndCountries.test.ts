@@ -1,6 +1,5 @@
 import { draftsFrom } from '@/components/Form/drafts';
 import { readForm } from '@/components/Form/readForm';
-import { vatCalculator } from '@/components/Vat/vatCalculator';
 import {
   countries,
   currencyCodes,
@@ -15,8 +14,7 @@ import { translatorFor } from '@/shared/i18n/i18n';
 import { LANGUAGES } from '@/shared/i18n/languages';
 import places from '@/shared/i18n/locales/en/places.json';
 import { countryName, currencyName, interestNote } from '@/shared/i18n/places';
-
-jest.mock('expo-router', () => ({}));
+import { calculators } from '../support/calculators';
 
 const AMOUNTS = [0, 0.05, 999, 1000, 1055.67, 12_345.6, 999_999_999_999.99];
 
@@ -55,10 +53,16 @@ describe.each(LANGUAGES)('in %s', (language) => {
     });
 
     test('the calculators open on the country’s figures, in text that reads back when typed', () => {
-      for (const [calculator, expected] of [[vatCalculator, { ratePct: country.vatStandard }]]) {
+      const { vatStandard, interestTax } = country;
+      const filledIn = {
+        vat: { ratePct: vatStandard },
+        leasing: { vatPct: vatStandard },
+        savings: { taxPct: interestTax },
+      };
+      for (const [tool, calculator] of Object.entries(calculators)) {
         const defaults = calculator.defaults({ country, currency: country.currency });
         const opened = readForm(calculator, draftsFrom(calculator.fields, defaults), locale);
-        expect(opened.answer.values).toMatchObject(expected);
+        expect(opened.answer.values).toMatchObject(filledIn[tool] ?? {});
 
         const retyped = Object.entries(opened.fields).map(([name, { text }]) => [name, { text, locale }]);
         expect(readForm(calculator, Object.fromEntries(retyped), locale).answer).toEqual(opened.answer);

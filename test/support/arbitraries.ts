@@ -11,3 +11,26 @@ export const anyPercent = fc
   .map((units) => units / 10_000);
 
 export const anyTerm = fc.integer({ min: 1, max: 600 });
+
+const ODD_TEXTS = [
+  '',
+  '-0',
+  '1e999',
+  'NaN',
+  '1,234',
+  '1.234',
+  '0x10',
+  'null',
+  '__proto__',
+  'it',
+  'chf',
+  '9'.repeat(400),
+];
+const anyText = fc.oneof(
+  fc.oneof(anyAmount, anyPercent, anyTerm, fc.double()).map(String),
+  fc.constantFrom(...ODD_TEXTS),
+  fc.string({ unit: 'grapheme' }),
+);
+
+/** The value of a route's parameter, which is a list when its name is repeated. */
+export const anyParameter = fc.oneof({ arbitrary: anyText, weight: 9 }, fc.tuple(anyText, anyText));

@@ -1,3 +1,11 @@
+import type { PersonalData } from '../../shared/entities/personalData';
+
+export interface Device extends Partial<Omit<PersonalData, 'settings'>> {
+  settings?: Partial<PersonalData['settings']>;
+  /** By cache name, such as `rates.ECB`. */
+  caches?: Record<string, unknown>;
+}
+
 const SETTINGS = {
   language: 'en',
   countryCode: 'DE',
@@ -16,18 +24,18 @@ const NO_ENTRIES = {
   holdings: [],
 };
 
-/** Puts a device past First run into a page's storage, once, so that a reload is a restart. */
-export function seedDevice(page, { settings = {}, ...entries } = {}) {
-  const text = JSON.stringify({
+/** What a browser's storage holds for a device past First run. */
+export function storageOf({ settings, caches = {}, ...entries }: Device = {}): Record<string, string> {
+  const data = {
     format: 'florin',
     version: 1,
     settings: { ...SETTINGS, ...settings },
     ...NO_ENTRIES,
     ...entries,
-  });
-  return page.addInitScript((stored) => {
-    if (sessionStorage.getItem('seeded')) return;
-    sessionStorage.setItem('seeded', 'yes');
-    localStorage.setItem('florin.data', stored);
-  }, text);
+  };
+  const cached = Object.entries(caches).map(([name, value]) => [
+    `florin.cache.${name}`,
+    JSON.stringify(value),
+  ]);
+  return { 'florin.data': JSON.stringify(data), ...Object.fromEntries(cached) };
 }

@@ -1,14 +1,13 @@
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
-import { countryProfile } from '@/engine';
 import { wiring } from '@/shared/config/wiring';
-import { today } from '@/shared/services/clock';
 import { createFeed } from '@/shared/services/feed/createFeed';
+import { profileToday } from '@/shared/services/places/profileToday';
 import { type Indicator, type IndicatorSeries, seriesSchema } from './IndicatorSource';
 
 type SeriesKey = `${string}.${Indicator}`;
 
 export function seriesKey(countryCode: string, indicator: Indicator): SeriesKey {
-  return `${countryProfile({ code: countryCode, day: today() }).iso3}.${indicator}`;
+  return `${profileToday(countryCode).iso3}.${indicator}`;
 }
 
 function lastYear({ points }: IndicatorSeries): number {

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState } from './EmptyState';
 
 export function NoMatch(): ReactNode {
   const { t } = useTranslation();
