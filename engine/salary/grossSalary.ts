@@ -29,10 +29,10 @@ export function grossSalary(input: GrossSalaryInput): Outcome<Salary, PayrollErr
   const annualPerUnit = unit * run.perYear;
   const probe = (gross: number): Probe => {
     const year = payroll.yearAt(gross * annualPerUnit);
-    const { stage = 0, wobble = 0, unpaid = 0 } = year.assessment;
+    const { stage = 0, wobble = 0, notch, unpaid = 0 } = year.assessment;
     const shortfall = wanted - netIn(year, run);
-    const gap = shortfall + (unpaid - wobble) / run.perYear - ROUNDING_MARGIN;
-    return { stage, shortfall: shortfall / unit, gap: gap / unit };
+    const gap = shortfall + unpaid / run.perYear - ROUNDING_MARGIN;
+    return { shortfall: shortfall / unit, gap: gap / unit, stage, wobble: wobble / annualPerUnit, notch };
   };
   const units = lowestReaching(probe, Math.floor(MAX_AMOUNT / annualPerUnit));
   return units === null ? { error: 'netOutOfReach', field } : salaryAt(payroll, units * annualPerUnit);

@@ -1,27 +1,34 @@
-/** What one gross gives. Gross, shortfall and gap are counted in the same unit, usually cents. */
+/** What one gross gives. Gross, shortfall, gap and wobble are counted in the same unit, usually cents. */
 export interface Probe {
   /** How far the net is below the one wanted. */
   shortfall: number;
-  /** Never falls as the gross rises. Inside one stage, the net cannot leap upwards. */
-  stage: number;
-  /** What more gross must make up at the least, even if every rounding falls the employee's way. */
+  /** What more gross must make up at the least, even if every line rounds the employee's way. */
   gap: number;
+  /** Never falls as the gross rises. Inside one stage, the net cannot leap up by more than `wobble`. */
+  stage: number;
+  wobble?: number;
+  /** Never falls either. Inside one notch of a stage, the net cannot leap up at all. */
+  notch?: number;
 }
 
 /** The net can rise a little faster than the gross: 1.15 times as fast in the smallest Minijob. */
 const STEEPEST_RISE = 1.2;
 
-/** Up to this gross every cent near the answer is tried. Above it the stride grows, to bound the work. */
-const EXHAUSTIVE_UP_TO = 1e8;
+/**
+ * Only a net that is all but flat takes more strides than this, where deductions claim the whole of a
+ * raise. Later strides grow, to bound the work, and can pass over a gross that only just suffices.
+ */
+const CAREFUL_STRIDES = 1200;
 
-function firstOfNextStage(probe: (gross: number) => Probe, stage: number, from: number, to: number): number {
-  let [inside, beyond] = [from, to];
-  while (beyond - inside > 1) {
-    const middle = Math.floor((inside + beyond) / 2);
-    if (probe(middle).stage === stage) inside = middle;
-    else beyond = middle;
+/** Bisects between a gross that fails the test and one that passes it. */
+function firstPassing(passes: (gross: number) => boolean, from: number, to: number): number {
+  let [failing, passing] = [from, to];
+  while (passing - failing > 1) {
+    const middle = Math.floor((failing + passing) / 2);
+    if (passes(middle)) passing = middle;
+    else failing = middle;
   }
-  return beyond;
+  return passing;
 }
 
 /**
@@ -30,18 +37,24 @@ function firstOfNextStage(probe: (gross: number) => Probe, stage: number, from: 
  * Bisection would miss it, because cliffs and rounding make the net fall in places. This climbs
  * from 0 instead: a net that is short by some amount needs about that much more gross at the very
  * least, so a stride of that length skips no answer, whatever cliffs lie under it. The net can
- * only leap up where a stage begins, so the climb stops at each of those too.
+ * leap up where a stage begins, so the climb stops at each of those, and at each notch too once
+ * a wobble could close the gap.
  */
 export function lowestReaching(probe: (gross: number) => Probe, limit: number): number | null {
   let gross = 0;
   let here = probe(gross);
-  while (here.shortfall > 0) {
+  for (let strides = 0; here.shortfall > 0; strides++) {
     if (gross === limit) return null;
-    const safe = Math.max(here.gap, Math.min(here.shortfall, gross / EXHAUSTIVE_UP_TO));
-    const next = Math.min(limit, gross + Math.max(1, Math.floor(safe / STEEPEST_RISE)));
-    const there = probe(next);
-    gross = there.stage === here.stage ? next : firstOfNextStage(probe, here.stage, gross, next);
-    here = gross === next ? there : probe(gross);
+    const { gap, stage, wobble = 0, notch } = here;
+    const isNear = gap <= wobble;
+    const isStop = (there: Probe): boolean =>
+      there.shortfall <= 0 || there.stage !== stage || (isNear && there.notch !== notch);
+    const safeStride = Math.floor((isNear ? gap : gap - wobble) / STEEPEST_RISE);
+    const leastStride = Math.max(1, strides - CAREFUL_STRIDES) ** 2;
+    const next = Math.min(limit, gross + Math.max(safeStride, leastStride));
+    const atNext = probe(next);
+    gross = isStop(atNext) ? firstPassing((middle) => isStop(probe(middle)), gross, next) : next;
+    here = gross === next ? atNext : probe(gross);
   }
   return gross;
 }

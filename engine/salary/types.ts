@@ -78,8 +78,10 @@ export interface Assessment {
   scheme?: 'minijob' | 'midijob';
   /** For the solver: how many thresholds the pay has passed at which deductions can drop. */
   stage?: number;
-  /** For the solver: how far rounding can lower the year's deductions at a higher gross. */
+  /** For the solver: how far rounding or a credit can lower the year's deductions later in the stage. */
   wobble?: number;
+  /** For the solver, with `wobble`: a figure that never falls, and steps up wherever that can happen. */
+  notch?: number;
   /** For the solver: deductions that are due but that the pay is too small to cover. */
   unpaid?: number;
 }

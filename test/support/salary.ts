@@ -28,9 +28,20 @@ export const anyGross = fc.oneof(
   ...[4e6, 15e6].map((max) => fc.noBias(fc.integer({ min: 0, max })).map((amount) => amount / 100)),
 );
 
+/** While the allowance tapers, a large pension and both loans can claim all of a British raise, or more. */
+export function keepsNothingOfRaise({ options }, gross) {
+  const { pensionPercent = 0, studentLoanPlan = 'none', postgraduateLoan } = options;
+  const pay = gross * (1 - pensionPercent / 100);
+  const hasBothLoans = studentLoanPlan !== 'none' && postgraduateLoan;
+  return hasBothLoans && pensionPercent > 45 && pay > 100_000 && pay < 126_000;
+}
+
 /** States a property once for each country, over its options and any gross. */
 export function testEveryCountry(title, check) {
   test.each(salaryCountries)(`%s: ${title}`, (country) => {
-    fc.assert(fc.property(anyEmployeeOf(country), anyGross, check));
+    const examples = fc
+      .sample(anyEmployeeOf(country), 5)
+      .flatMap((employee) => [0, 0.01, 1e12].map((gross) => [employee, gross]));
+    fc.assert(fc.property(anyEmployeeOf(country), anyGross, check), { examples });
   });
 }

@@ -139,6 +139,7 @@ function assessMinijob(gross: number, monthly: number, options: Options): Assess
     taxable: 0,
     taxes: taxesOn(0, options),
     wobble: MINIJOB_WOBBLE,
+    notch: monthly,
     unpaid: excess(total(due), gross),
   };
 }
@@ -146,10 +147,8 @@ function assessMinijob(gross: number, monthly: number, options: Options): Assess
 export function assessGermany(gross: number, options: Options): Assessment {
   const monthly = nearestCent(gross / 12);
   if (monthly <= minijob.upTo) return assessMinijob(gross, monthly, options);
-  const taxable = excess(
-    gross,
-    entryFor(allowances.fixedByClass, options.taxClass) + insuranceAllowance(gross, options),
-  );
+  const forInsurance = insuranceAllowance(gross, options);
+  const taxable = excess(gross, entryFor(allowances.fixedByClass, options.taxClass) + forInsurance);
   return {
     runs: [MONTHLY],
     scheme: monthly <= midijob.upTo ? 'midijob' : undefined,
@@ -158,5 +157,6 @@ export function assessGermany(gross: number, options: Options): Assessment {
     taxes: taxesOn(taxable, options),
     stage: 1,
     wobble: WOBBLE,
+    notch: Math.floor(gross) + forInsurance,
   };
 }

@@ -4,7 +4,7 @@ import { AVERAGE_MONTH } from '../payslip';
 import { nearestCent } from '../rounding';
 import { type OptionsOf, ruleSets } from '../ruleSets';
 import type { Assessment, Charge, PayRun } from '../types';
-import { type Credits, creditsFor, creditThresholds } from './italyCredits';
+import { creditJumps, type Credits, creditsFor } from './italyCredits';
 
 type Options = OptionsOf<'IT'>;
 
@@ -16,6 +16,9 @@ interface Region {
 }
 
 const { inps, irpef, wedge, supplement, surtaxes } = ruleSets.IT.figures;
+
+/** All that a higher gross can newly earn the employee. It can also cancel the surtaxes. */
+const ALL_JUMPS = total(creditJumps) + supplement.amount;
 
 /** The pension share stops at the ceiling; the wage-guarantee shares above it do not. */
 function contributionsOn(gross: number, { inpsPercent, insuredBefore1996 }: Options): Charge[] {
@@ -92,6 +95,7 @@ export function assessItaly(gross: number, options: Options): Assessment {
   const credits = creditsFor(taxable, options);
   const allCredits = credits.work + credits.workTopUp + credits.family + credits.wedge;
   const netTax = nearestCent(excess(grossTax, allCredits));
+  const localTaxes = netTax > 0 ? surtaxesOn(taxable, options) : [];
   const paidOut = supplementFor(taxable, grossTax, credits);
   const hasReachedSupplement = paidOut > 0 || taxable > supplement.inFullUpTo;
   const payment: PayRun = { period: 'payment', perYear: options.payments, isAverage: true };
@@ -117,11 +121,11 @@ export function assessItaly(gross: number, options: Options): Assessment {
           ],
         }),
       },
-      ...(netTax > 0 ? surtaxesOn(taxable, options) : []),
+      ...localTaxes,
       wedgeBonus(taxable),
       { id: 'supplement', amount: -paidOut },
     ],
-    stage:
-      creditThresholds.filter((threshold) => taxable > threshold).length + (hasReachedSupplement ? 1 : 0),
+    wobble: ALL_JUMPS + total(localTaxes),
+    notch: creditJumps.filter(({ above }) => taxable > above).length + (hasReachedSupplement ? 1 : 0),
   };
 }

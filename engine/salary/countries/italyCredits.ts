@@ -24,14 +24,16 @@ const { spouse, child } = familyCredits;
 /** The law keeps four decimals of a ratio. */
 const RATIO_DECIMALS = 4;
 
-/** The taxable incomes past which a credit can jump up. */
-export const creditThresholds: readonly number[] = [
+/** The taxable incomes past which a credit jumps up, and by how much. */
+export const creditJumps: readonly { above: number; amount: number }[] = [
   workCredit.bands,
   workCredit.topUp,
   spouse.topUp,
   wedge.credit,
 ].flatMap((bands) =>
-  bands.map(({ upTo }) => upTo).filter((upTo) => creditAt(bands, upTo + 0.01) > creditAt(bands, upTo)),
+  bands
+    .map(({ upTo }) => ({ above: upTo, amount: creditAt(bands, upTo + 0.01) - creditAt(bands, upTo) }))
+    .filter(({ amount }) => amount > 0),
 );
 
 function creditAt(bands: readonly CreditBand[], income: number): number {

@@ -67,7 +67,8 @@ export function assessSpain(gross: number, options: Options): Assessment {
   const monthly = nearestCent(gross / 12);
   const base = Math.min(monthly, social.maximumBaseMonthly);
   const contributions = contributionsOn(monthly, base, options.contract);
-  const taxable = taxableBase(nearestCent(gross - total(contributions)), options.children);
+  const contributed = total(contributions);
+  const taxable = taxableBase(nearestCent(gross - contributed), options.children);
   const brackets = bracketSteps(withholding.brackets, taxable);
   const relief = marginalCharge(withholding.brackets, familyMinimum(options));
   const scaleTax = total(brackets) - relief;
@@ -96,5 +97,6 @@ export function assessSpain(gross: number, options: Options): Assessment {
       },
     ],
     wobble: percent(ratePct - withholdingRate(scaleTax - TAX_WOBBLE, gross, options), gross),
+    notch: contributed,
   };
 }
