@@ -1,7 +1,10 @@
+import fc from 'fast-check';
 import { countries, netSalary, salaryCountries, salaryRules } from '@/engine';
 import { wageTax } from '@/engine/salary/countries/germanyTariff';
+import { payrollFor } from '@/engine/salary/payroll';
+import { netIn, YEARLY } from '@/engine/salary/payslip';
 import { testReferenceCases } from '../../support/referenceCases';
-import { testEveryCountry } from '../../support/salary';
+import { anyEmployeeOf, keepsNothingOfRaise, testEveryCountry } from '../../support/salary';
 
 describe.each(salaryCountries)('%s', (country) => {
   testReferenceCases(jest.requireActual(`../../reference/salary-${country}.json`), netSalary);
@@ -91,7 +94,8 @@ describe('net rises with gross', () => {
   /** A raise that outweighs statutory rounding. Spain cuts its rate, so its steps grow with the pay. */
   const raiseFor = (country, gross) => ({ ES: 5 + gross / 2000, GB: 600, RO: 120 })[country] ?? 20;
 
-  testEveryCountry('except across a cliff', (employee, gross) => {
+  function expectRiseUpTo(employee, gross) {
+    if (keepsNothingOfRaise(employee, gross)) return;
     const { country, options } = employee;
     const higher = netSalary({ ...employee, grossAnnual: gross });
     const lower = netSalary({ ...employee, grossAnnual: Math.max(0, gross - raiseFor(country, gross)) });
@@ -101,5 +105,31 @@ describe('net rises with gross', () => {
     if (before !== after || lower.grossAnnual === 0) return;
     if (higher.netAnnual === 0) expect(lower.netAnnual).toBeLessThanOrEqual(0);
     else expect(higher.netAnnual).toBeGreaterThan(lower.netAnnual);
+  }
+
+  testEveryCountry('except across a cliff', expectRiseUpTo);
+
+  // A random gross seldom lands beside a cliff, so this walks over all the pay that has thresholds.
+  test.each(salaryCountries)('%s: there is no other cliff up to 130,000', (country) => {
+    const walk = (employee) => {
+      const { yearAt } = payrollFor(employee);
+      let [higher, higherNet] = [130_000, Infinity];
+      for (let gross = higher; gross > 0; gross -= raiseFor(country, gross)) {
+        const net = netIn(yearAt(gross), YEARLY);
+        if (net >= higherNet) expectRiseUpTo(employee, higher);
+        [higher, higherNet] = [gross, net];
+      }
+    };
+    fc.assert(fc.property(fc.noShrink(anyEmployeeOf(country)), walk), {
+      examples: [[{ country, options: {} }]],
+      numRuns: Math.ceil(fc.readConfigureGlobal().numRuns / 75),
+    });
+  });
+
+  test('but not where British deductions come to 104% of a raise', () => {
+    const options = { scotland: true, pensionPercent: 60, studentLoanPlan: 'plan4', postgraduateLoan: true };
+    expect(netSalary({ country: 'GB', grossAnnual: 280_000, options }).payslips.at(-1).keptOfNext100).toBe(
+      -4,
+    );
   });
 });
