@@ -32,7 +32,7 @@ module.exports = {
         '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       },
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(@notifee|toastify-react-native|victory|'),
+        pattern.replace('(?!(', '(?!(@gorhom|@notifee|toastify-react-native|victory|'),
       ),
     },
   ],

@@ -6,8 +6,7 @@ import { Inline } from '@/components/ui/Layout';
 import { UnitSwitch } from '@/components/ui/UnitSwitch';
 import { currencySymbol } from '@/shared/i18n/numberFormats';
 import { useFormat } from '@/shared/i18n/useFormat';
-import type { Fields, NumberField } from './fields';
-import { kindOf } from './readField';
+import { type Fields, kindOf, type NumberField } from './fields';
 import { type FieldProps, useField } from './useField';
 
 interface NumberInputProps<F extends Fields, Result> extends FieldProps<F, Result, NumberField> {

@@ -1,6 +1,6 @@
-import { roundWhole, writeNumber } from '@/engine';
+import { type NumberKind, roundWhole, writeNumber } from '@/engine';
 import type { Inputs } from '@/shared/entities/inputs';
-import type { Field, Fields, OtherUnit } from './fields';
+import { type Field, type Fields, kindOf, type OtherUnit } from './fields';
 
 /** What a field holds before it is read. */
 export interface Draft {
@@ -32,27 +32,27 @@ function numberIn(preset: Presets[string]): number | undefined {
   return typeof preset === 'string' && /^\d{1,20}(\.\d+)?$/.test(preset) ? Number(preset) : undefined;
 }
 
-function numberDraft(preset: Presets[string]): Draft {
+function numberDraft(preset: Presets[string], kind: NumberKind): Draft {
   const value = numberIn(preset);
-  const text = value === undefined ? String(preset ?? '') : writeNumber({ value, locale: NEUTRAL_LOCALE });
+  const text = value === undefined ? String(preset ?? '') : writeNumber({ value, kind, locale: NEUTRAL_LOCALE });
   return { text, locale: NEUTRAL_LOCALE };
 }
 
-function otherUnitDraft(preset: Presets[string], unit: OtherUnit): Draft {
+function otherUnitDraft(preset: Presets[string], kind: NumberKind): Draft {
   const exact = numberIn(preset);
-  const steps = unit.name === 'years' ? 100 : 10_000;
+  const steps = kind === 'percent' ? 10_000 : 100;
   const shown = exact === undefined ? preset : roundWhole(exact, steps) / steps;
-  return { ...numberDraft(shown), exact, inOtherUnit: true };
+  return { ...numberDraft(shown, kind), exact, inOtherUnit: true };
 }
 
 function draftOf(name: string, spec: Field, presets: Presets): Draft | undefined {
   if (spec.type === 'number' && spec.otherUnit) {
     const inOtherUnit = presets[otherUnitKey(name, spec.otherUnit)];
-    if (inOtherUnit !== undefined) return otherUnitDraft(inOtherUnit, spec.otherUnit);
+    if (inOtherUnit !== undefined) return otherUnitDraft(inOtherUnit, kindOf(spec, true));
   }
   const preset = presets[name];
   if (preset === undefined) return undefined;
-  if (spec.type === 'number') return numberDraft(preset);
+  if (spec.type === 'number') return numberDraft(preset, spec.kind);
 
   const text = String(preset ?? '');
   if (spec.type === 'text') return { ...EMPTY_DRAFT, text };

@@ -72,3 +72,8 @@ export function optional(required: TextField): TextField<true>;
 export function optional(required: NumberField | TextField): Field {
   return { ...required, optional: true };
 }
+
+export function kindOf(spec: NumberField, inOtherUnit?: boolean): NumberKind {
+  if (!inOtherUnit) return spec.kind;
+  return spec.otherUnit?.name === 'years' ? 'quantity' : 'percent';
+}

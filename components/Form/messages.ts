@@ -2,8 +2,8 @@ import { MAX_AMOUNT, MAX_PERCENT, NUMBER_KINDS } from '@/engine';
 import { MAX_TEXT_LENGTH } from '@/shared/entities/limits';
 import type { Format } from '@/shared/i18n/format';
 import type { Translate } from '@/shared/i18n/i18n';
-import type { Field, NumberField } from './fields';
-import { type FieldReading, kindOf } from './readField';
+import { type Field, kindOf, type NumberField } from './fields';
+import type { FieldReading } from './readField';
 
 function rangeMessage(spec: NumberField, isPercent: boolean, t: Translate, format: Format): string {
   const write = isPercent ? format.percent : format.number;

@@ -1,7 +1,7 @@
-import { type NumberKind, parseNumber, roundToCent, writeNumber } from '@/engine';
+import { parseNumber, roundToCent, writeNumber } from '@/engine';
 import { MAX_TEXT_LENGTH } from '@/shared/entities/limits';
 import type { Draft } from './drafts';
-import type { Field, NumberField, OtherUnit, TextField } from './fields';
+import { type Field, kindOf, type NumberField, type OtherUnit, type TextField } from './fields';
 
 export interface FieldReading {
   /** What the field shows. */
@@ -17,11 +17,6 @@ export interface FieldReading {
 
 /** Years written with two decimals miss their month by up to this much. */
 const MONTH_TOLERANCE = 0.061;
-
-export function kindOf(spec: NumberField, inOtherUnit?: boolean): NumberKind {
-  if (!inOtherUnit) return spec.kind;
-  return spec.otherUnit?.name === 'years' ? 'quantity' : 'percent';
-}
 
 /** How many of a field's own units make one of its other unit. */
 export function unitSize(unit: OtherUnit, earlier: Record<string, FieldReading>): number {
@@ -40,13 +35,14 @@ function readNumber(
   earlier: Record<string, FieldReading>,
 ): FieldReading {
   const { inOtherUnit } = draft;
-  const parsed = parseNumber({ text: draft.text, kind: kindOf(spec, inOtherUnit), locale: draft.locale });
+  const kind = kindOf(spec, inOtherUnit);
+  const parsed = parseNumber({ text: draft.text, kind, locale: draft.locale });
   if ('error' in parsed) {
     const mayStay = parsed.error === 'empty' && spec.optional;
     return { text: draft.text, inOtherUnit, ...(!mayStay && parsed) };
   }
 
-  const text = draft.locale === locale ? draft.text : writeNumber({ value: parsed.value, locale });
+  const text = draft.locale === locale ? draft.text : writeNumber({ value: parsed.value, kind, locale });
   const typed = draft.exact ?? parsed.value;
   const unit = inOtherUnit ? spec.otherUnit : undefined;
   let value = typed;

@@ -23,7 +23,7 @@ export function Root(): ReactNode {
       <Stack
         unstable_screenErrorBoundary={CrashScreen}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.bg } }}
-        screenLayout={({ route, children }) => <Gate routeName={route.name}>{children}</Gate>}
+        screenLayout={({ route, children }) => <Gate route={route}>{children}</Gate>}
       />
       <ToastHost />
       <Upkeep />

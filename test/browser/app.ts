@@ -9,7 +9,8 @@ export const NOW = '2027-01-07T10:00:00+01:00';
 
 /** Runs in the page, and only once, so that a reload is a restart. */
 function seedOnce(items) {
-  if (!sessionStorage.seeded) Object.assign(localStorage, items);
+  if (location.hostname !== '127.0.0.1' || sessionStorage.seeded) return;
+  Object.assign(localStorage, items);
   sessionStorage.seeded = true;
 }
 

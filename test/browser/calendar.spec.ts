@@ -67,7 +67,7 @@ for (const [timezoneId, day, nineOClock] of [
   ['Europe/Berlin', '2027-03-28', '07:00'],
 ]) {
   test.describe(timezoneId, () => {
-    test.use({ timezoneId, now: '2027-03-01T05:00:00Z' });
+    test.use({ timezoneId, now: Date.parse(day) - 12 * 3_600_000 });
 
     test(`${day} stays that day, and its reminder comes at ${nineOClock} UTC`, async ({ app, page }) => {
       const { shown } = await watchNotifications(page);

@@ -28,7 +28,7 @@ test('a value that the app writes reads back the same in every locale', () => {
   );
   fc.assert(
     fc.property(anyValue, anyLocale, anyLocale, ([kind, value], writtenIn, locale) => {
-      const text = writeNumber({ value, locale: writtenIn });
+      const text = writeNumber({ value, kind, locale: writtenIn });
       expect(parseNumber({ text, kind, locale })).toEqual({ value });
     }),
   );

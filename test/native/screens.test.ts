@@ -29,12 +29,9 @@ async function tap(testId) {
 
 let errors;
 beforeEach(() => {
-  errors = jest.spyOn(console, 'error');
+  errors = jest.spyOn(console, 'error').mockClear();
 });
-afterEach(() => {
-  expect(errors).not.toHaveBeenCalled();
-  errors.mockRestore();
-});
+afterEach(() => expect(errors).not.toHaveBeenCalled());
 
 const NAMES = 'country currency tool from to amount indicator startYear budget price cost people'.split(' ');
 const anyParams = fc.dictionary(fc.constantFrom(...NAMES), anyParameter, { minKeys: 8 });
