@@ -60,38 +60,39 @@ function yearlyYield(compounding: Compounding, rate: bigint): YearlyYield {
   return { onCapital: interestOver(12n), onDeposit, divisor };
 }
 
-/** Nothing is rounded on the way: `balance` and `taxPaid` are exact fractions of cents over `scale`. */
+/** Sums are carried to 60 decimals of a cent, of which fifty years of compounding can spoil the last 23. */
+const CENT = 10n ** 60n;
+/** Covers that error, so that an exact half cent still rounds up. */
+const SLACK = 10n ** 30n;
+
+const toFine = (amount: number): bigint => BigInt(toCents(amount)) * CENT;
+const fromFine = (fine: bigint): number => fromCents(roundFraction(fine + SLACK, CENT));
+
 function grow(input: SavingsInput): { byYear: SavingsYear[]; last: SavingsYear } {
   const rate = BigInt(toMillionths(input.annualRatePct));
   const { onCapital, onDeposit, divisor } = yearlyYield(input.compounding, rate);
-  const deposit = BigInt(toCents(input.monthly));
-  const allowance = BigInt(toCents(input.allowance ?? 0));
+  const deposit = toFine(input.monthly);
+  const allowance = toFine(input.allowance ?? 0);
   const taxRate = BigInt(toMillionths(input.taxPct));
-  const rescale = divisor * ONE;
 
-  let paidIn = BigInt(toCents(input.initial));
-  let [balance, taxPaid, scale] = [paidIn, 0n, 1n];
-  const totalsAfter = (year: number): SavingsYear => {
-    const cents = roundFraction(balance, scale);
-    return {
-      year,
-      paidIn: fromCents(Number(paidIn)),
-      netInterest: fromCents(cents - Number(paidIn)),
-      taxPaid: fromCents(roundFraction(taxPaid, scale)),
-      balance: fromCents(cents),
-    };
-  };
+  let paidIn = toFine(input.initial);
+  let [balance, taxPaid] = [paidIn, 0n];
+  const totalsAfter = (year: number): SavingsYear => ({
+    year,
+    paidIn: fromFine(paidIn),
+    netInterest: fromFine(balance - paidIn),
+    taxPaid: fromFine(taxPaid),
+    balance: fromFine(balance),
+  });
 
   let last = totalsAfter(0);
   const byYear = [last];
   for (let year = 1; year <= input.years; year++) {
-    const capital = input.compounding === 'simple' ? paidIn * scale : balance;
-    const interest = capital * onCapital + deposit * onDeposit * scale;
-    const taxable = interest - allowance * divisor * scale;
-    const tax = taxable > 0n ? taxable * taxRate : 0n;
-    scale *= rescale;
-    balance = balance * rescale + 12n * deposit * scale + interest * ONE - tax;
-    taxPaid = taxPaid * rescale + tax;
+    const capital = input.compounding === 'simple' ? paidIn : balance;
+    const interest = (capital * onCapital + deposit * onDeposit) / divisor;
+    const tax = interest > allowance ? ((interest - allowance) * taxRate) / ONE : 0n;
+    balance += 12n * deposit + interest - tax;
+    taxPaid += tax;
     paidIn += 12n * deposit;
     last = totalsAfter(year);
     byYear.push(last);
