@@ -10,7 +10,7 @@ if (!['live', 'standin', 'relay'].includes(services)) throw new Error(`Unknown F
 /** Toastify's icon sets, the router's native-tabs font and zod's messages, none of which Florin shows. */
 function isUnused(name, importer) {
   if (/^(react-native-vector-icons\/|expo-symbols$)/.test(name)) return true;
-  return name === '../locales/index.js' && /[\\/]zod[\\/]/.test(importer);
+  return name.startsWith('../locales/index.') && /[\\/]zod[\\/]/.test(importer);
 }
 
 /** On the web each chart part has a DOM twin. Without `/es`, victory-core is bundled twice. */

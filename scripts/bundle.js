@@ -5,10 +5,10 @@ const { run } = require('./run');
  * @param {{ services: 'live' | 'standin', platforms: string[], folder: string, project?: string }} options
  */
 function bundle({ services, platforms, folder, project = '.' }) {
-  const flags = [...platforms.flatMap((platform) => ['--platform', platform]), '--source-maps'];
+  const flags = [...platforms.flatMap((platform) => ['--platform', platform]), '--source-maps', 'true'];
   // The Hermes compiler ships no binary for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') flags.push('--no-bytecode');
-  run('npx', ['expo', 'export', project, '--output-dir', folder, ...flags], { FLORIN_SERVICES: services });
+  run('npx', ['expo', 'export', '--output-dir', folder, ...flags, project], { FLORIN_SERVICES: services });
 }
 
 module.exports = { bundle };
