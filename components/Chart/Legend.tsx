@@ -4,6 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 import { Columns, Inline } from '@/components/ui/Layout';
 import { Caption, Text } from '@/components/ui/Text';
 import { size, stroke, useColors } from '@/shared/theme';
+import { styles } from './Chart.styles';
 import { DASHES, pointAt, type Series } from './geometry';
 
 interface LegendProps {
@@ -34,10 +35,10 @@ export function Legend({ series, cursor, formatX, formatValue }: LegendProps): R
               </Svg>
               <Caption>{line.label}</Caption>
             </Inline>
-            <Text weight="semibold" tabular>
-              {point ? formatValue((point.y ?? 0) - (point.y0 ?? 0)) : '–'}
-            </Text>
-            <Caption>{x === undefined ? '–' : formatX(x)}</Caption>
+            <Inline align="baseline" wrap style={styles.reading}>
+              <Text weight="semibold">{point ? formatValue((point.y ?? 0) - (point.y0 ?? 0)) : '–'}</Text>
+              <Caption>{x === undefined ? '–' : formatX(x)}</Caption>
+            </Inline>
           </View>
         );
       })}

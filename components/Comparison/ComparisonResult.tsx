@@ -11,6 +11,7 @@ import type { ComparedTool } from '@/engine';
 import { toolLink } from '@/shared/config/tools';
 import type { Scenario } from '@/shared/entities/scenario';
 import { useFormat } from '@/shared/i18n/useFormat';
+import { useIsCramped } from '@/shared/theme';
 import { SideBySide } from './SideBySide';
 import type { WrittenComparison, WrittenVerdict } from './writeComparison';
 
@@ -67,8 +68,8 @@ export function ComparisonResult({
   return (
     <>
       {verdicts.length > 0 && <VerdictCard verdicts={verdicts} />}
-      <Inline>
-        <Text variant="label" color="textMuted" grow testID="basis">
+      <Inline wrap justify="space-between">
+        <Text variant="label" color="textMuted" grow={!useIsCramped()} testID="basis">
           {basis.map((line) => t('common.labelled', line)).join(' · ')}
         </Text>
         <Badge tone="positive" icon={Check} label={bestLabel} />

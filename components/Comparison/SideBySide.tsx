@@ -5,8 +5,11 @@ import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Caption, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { size, space, type TextVariant, useContentWidth, useTextWidth } from '@/shared/theme';
+import { longestWord, size, space, type TextVariant, useContentWidth, useTextWidth } from '@/shared/theme';
 import { useStyles } from './SideBySide.styles';
+
+/** A column widens for this much of a word in its title, which may be the user's own. */
+const TITLE_LETTERS = 10;
 
 interface Column {
   title: string;
@@ -91,10 +94,13 @@ function Cells({ row: { name, label, texts, best }, columns, bestLabel, variant 
 export function SideBySide({ rows, ...table }: SideBySideProps): ReactNode {
   const styles = useStyles();
   const widthOf = useTextWidth();
-  const widthIn = (variant: TextVariant): number =>
-    table.columns.length *
-      (Math.max(...rows.flatMap(({ texts }) => texts.map((text) => widthOf(text, variant)))) + space.xxl) +
-    space.md;
+  const titleWidths = table.columns.map(({ title }) =>
+    widthOf(longestWord(title).slice(0, TITLE_LETTERS), 'body'),
+  );
+  function widthIn(variant: TextVariant): number {
+    const cellWidths = rows.flatMap(({ texts }) => texts.map((text) => widthOf(text, variant)));
+    return table.columns.length * (Math.max(...titleWidths, ...cellWidths) + space.xxl) + space.md;
+  }
   const variant = widthIn('body') <= useContentWidth() ? 'body' : 'label';
 
   return (

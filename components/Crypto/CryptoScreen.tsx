@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeedPlaceholder } from '@/components/Feed/FeedPlaceholder';
 import { Segmented } from '@/components/ui/Segmented';
@@ -11,7 +12,7 @@ const TABS = ['prices', 'portfolio'] as const;
 export function CryptoScreen(): ReactNode {
   const { t } = useTranslation();
   const market = useMarket();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('prices');
+  const tab = useLocalSearchParams().tab === 'portfolio' ? 'portfolio' : 'prices';
   const Tab = tab === 'prices' ? PricesTab : PortfolioTab;
   return (
     <Tab market={market}>
@@ -19,7 +20,7 @@ export function CryptoScreen(): ReactNode {
         label={t('crypto.view')}
         options={TABS.map((value) => ({ value, label: t(`crypto.tabs.${value}`) }))}
         value={tab}
-        onChange={setTab}
+        onChange={(picked) => router.setParams({ tab: picked })}
       />
       {!market.feed.data && (
         <FeedPlaceholder

@@ -25,6 +25,13 @@ export function DebtFreeResult({ planner, owed }: DebtFreeResultProps): ReactNod
         label: t('debts.timeToDebtFree'),
         text: best && t('common.months', { count: best.months }),
       },
+      asides: [
+        {
+          name: 'totalInterest',
+          label: t('debts.totalInterest'),
+          text: best && format.money(best.totalInterest, planner.currency),
+        },
+      ],
       note: plans ? t(`debts.verdict.${plans.cheaper ?? 'tie'}`) : null,
       details: (['totalBalance', 'totalMinPayment'] as const).map((name) => ({
         name,

@@ -74,20 +74,35 @@ export function useValue<F extends Fields, Result, Name extends keyof F>(
   return useReading(form, ({ values }) => values[name]);
 }
 
-/** The answer one frame late, for charts and tables, which must not hold up the typed digit. */
+const TYPING_PAUSE_MS = 250;
+
+/**
+ * The answer for charts and tables, which must not hold up the typed digit. It follows a lone edit and any
+ * error a frame later, and a run of keystrokes when it pauses.
+ */
 export function useSettledAnswer<F extends Fields, Result>(form: Form<F, Result>): Answer<F, Result> | null {
   const [settled, setSettled] = useState(() => ({ form, answer: form.read().answer }));
   useEffect(() => {
     let frame = 0;
+    let pause: ReturnType<typeof setTimeout> | undefined;
+    const settle = (): void => {
+      const { answer } = form.read();
+      startTransition(() =>
+        setSettled((last) => (last.form === form && last.answer === answer ? last : { form, answer })),
+      );
+    };
     const unsubscribe = form.store.subscribe((state, before) => {
       if (state.edits === before.edits) return;
-      cancelAnimationFrame(frame);
-      frame = requestAnimationFrame(() =>
-        startTransition(() => setSettled({ form, answer: form.read().answer })),
-      );
+      if (pause === undefined || form.read().answer === null) frame = requestAnimationFrame(settle);
+      clearTimeout(pause);
+      pause = setTimeout(() => {
+        pause = undefined;
+        settle();
+      }, TYPING_PAUSE_MS);
     });
     return () => {
       cancelAnimationFrame(frame);
+      clearTimeout(pause);
       unsubscribe();
     };
   }, [form]);

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SideBySide } from '@/components/Comparison/SideBySide';
 import { ChoiceInput } from '@/components/Form/ChoiceInput';
+import { CurrencyInput } from '@/components/Form/CurrencyInput';
 import { FieldFold } from '@/components/Form/FieldFold';
 import { NumberInput } from '@/components/Form/NumberInput';
 import { useSettledAnswer, useValue } from '@/components/Form/useForm';
-import { CurrencyField } from '@/components/Places/CurrencyField';
 import { Columns } from '@/components/ui/Layout';
 import { isFailure, leaseVat, VAT_BASES } from '@/engine';
 import { TOOLS } from '@/shared/config/tools';
@@ -52,14 +52,9 @@ export function VatAndCurrency({ calculator }: PartProps): ReactNode {
         label={t('leasing.vat.basis')}
         options={VAT_BASES.map((value) => ({ value, label: t(`leasing.vat.quoted.${value}`) }))}
       />
-      <Columns>
+      <Columns minWidth={190}>
         <NumberInput form={calculator} name="vatPct" label={t('leasing.vat.rate')} />
-        <CurrencyField
-          compact
-          label={t('leasing.vat.currency')}
-          value={calculator.currency}
-          onChange={(currency) => calculator.set({ currency })}
-        />
+        <CurrencyInput form={calculator} name="currency" label={t('leasing.vat.currency')} />
       </Columns>
       <NetAndGross calculator={calculator} />
     </FieldFold>

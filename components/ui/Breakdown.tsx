@@ -54,7 +54,7 @@ export const BreakdownRow = memo(function BreakdownRow(props: BreakdownRowProps)
   const styles = useStyles();
   return (
     <View accessible style={[styles.line, styles[kind]]}>
-      <View style={[styles.labels, useLabelRoom(label, 'body', space.lg)]}>
+      <View style={[styles.labels, useLabelRoom(label, 'body', space.xxl, detail)]}>
         {dot && <Dot color={dot} />}
         <View style={styles.label}>
           <Text {...LOOKS[kind].label}>{label}</Text>

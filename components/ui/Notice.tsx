@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { radius, space, useColors } from '@/shared/theme';
+import { radius, space, useColors, useIsCramped } from '@/shared/theme';
 import { Icon } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
@@ -30,7 +30,7 @@ export function Notice({ message, tone = 'neutral', icon, children, testID }: No
       style={[BOX, { backgroundColor: useColors()[fill] }]}
     >
       <Inline gap="md">
-        <Icon of={icon ?? (alarming ? CircleAlert : Info)} color={ink} />
+        {!useIsCramped() && <Icon of={icon ?? (alarming ? CircleAlert : Info)} color={ink} />}
         <Text variant="label" color={ink} grow>
           {message}
         </Text>

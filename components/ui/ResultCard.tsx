@@ -6,7 +6,7 @@ import { Columns, Inline } from './Layout';
 import { MainFigure } from './MainFigure';
 import { type Figure, Stat } from './Stat';
 import { Text } from './Text';
-import { LIVE_REGION, useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface ResultCardProps {
   main: Figure;
@@ -57,7 +57,7 @@ export function ResultCard({
       ) : (
         label
       )}
-      <View aria-live={LIVE_REGION} aria-atomic style={styles.figure}>
+      <View role="status" style={styles.figure}>
         {main.text ? (
           <MainFigure name={main.name} text={main.text} />
         ) : (

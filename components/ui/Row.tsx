@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
-import { type ColorRole, size, space, useLabelRoom } from '@/shared/theme';
+import { type ColorRole, size, space, useIsCramped, useLabelRoom } from '@/shared/theme';
 import { Icon } from './Icon';
 import { styles } from './Row.styles';
 import { Caption, Text } from './Text';
@@ -28,9 +28,9 @@ export function Row(props: RowProps): ReactNode {
   const { title, subtitle, value, aside, icon, leading, trailing, color, onPress, style, ...control } = props;
   const content = (
     <>
-      {icon ? <Icon of={icon} color={color} /> : leading}
+      {!useIsCramped() && (icon ? <Icon of={icon} color={color} /> : leading)}
       <View style={styles.texts}>
-        <View style={useLabelRoom(title, 'body', space.xl)}>
+        <View style={useLabelRoom(title, 'body', space.xl, subtitle)}>
           <Text weight="medium" color={color}>
             {title}
           </Text>
@@ -41,7 +41,7 @@ export function Row(props: RowProps): ReactNode {
             {value}
           </Text>
         ) : null}
-        {aside}
+        {aside ? <View style={styles.aside}>{aside}</View> : null}
       </View>
       {trailing === undefined && onPress ? (
         <Icon of={ChevronRight} color="textMuted" size={size.inlineIcon} />

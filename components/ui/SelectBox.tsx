@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { size } from '@/shared/theme';
+import { size, useIsCramped } from '@/shared/theme';
 import { useStyles } from './Field.styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,7 +21,7 @@ export function SelectBox({ label, text, leading, ...control }: SelectBoxProps):
   const styles = useStyles();
   return (
     <Touchable role="button" label={`${label}, ${text}`} style={styles.box} {...control}>
-      {leading}
+      {!useIsCramped() && leading}
       <View style={styles.content}>
         <Text variant="label" color="textMuted">
           {label}

@@ -13,6 +13,9 @@ export interface Figure {
   testID?: string;
 }
 
+/** Only amounts are tabular: the wide 1 would pull a rate, a year or a date apart. */
+const HAS_CENTS = /[.,]\d\d(?!\d|\s?%)/;
+
 interface StatProps extends Figure {
   onHero?: boolean;
   color?: ColorRole;
@@ -26,7 +29,12 @@ export const Stat = memo(function Stat(props: StatProps): ReactNode {
       <Text variant="caption" color={onHero ? 'onHeroMuted' : 'textMuted'}>
         {label}
       </Text>
-      <Text variant="value" tabular color={onHero ? 'onHero' : color} testID={text ? testID : undefined}>
+      <Text
+        variant="value"
+        tabular={HAS_CENTS.test(text ?? '')}
+        color={onHero ? 'onHero' : color}
+        testID={text ? testID : undefined}
+      >
         {text ?? '–'}
       </Text>
     </View>

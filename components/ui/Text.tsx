@@ -49,6 +49,7 @@ export const Text = memo(function Text({
     ...textStyle(variant, weight, tabular),
     color: ink,
     textAlign: align,
+    minWidth: 0,
     maxWidth: '100%',
     ...(grow ? { flex: 1 } : { flexShrink: 1 }),
   }));

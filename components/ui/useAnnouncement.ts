@@ -1,12 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 const PAUSE_MS = 900;
 
-/** A browser announces through `aria-live`. On Android that would speak at every keystroke. */
-export const LIVE_REGION = Platform.OS === 'web' ? 'polite' : undefined;
-
-/** Has a phone's screen reader say a text once it has stopped changing. */
+/** Has a phone's screen reader say a text once it has stopped changing. A browser goes by the role. */
 export function useAnnouncement(text: string): void {
   useEffect(() => {
     const timer = setTimeout(() => AccessibilityInfo.announceForAccessibility(text), PAUSE_MS);

@@ -29,13 +29,29 @@ function firstRunData(): PersonalData {
 
 export const useDataStore = create<DataState>(() => ({
   status: 'loading',
-  data: firstRunData(),
+  // Never shown. It spares an ordinary start from asking the system for its locales.
+  data: emptyData({
+    language: 'en',
+    countryCode: 'GB',
+    currency: 'GBP',
+    notificationsEnabled: true,
+    onboarded: false,
+  }),
   failure: null,
   storedText: null,
 }));
 
 function show(data: PersonalData, storedText: string | null): void {
   useDataStore.setState({ status: 'ready', data, failure: null, storedText });
+}
+
+function fail(failure: LoadFailure, storedText: string | null): void {
+  useDataStore.setState(({ status, data }) => ({
+    status: 'failed',
+    failure,
+    storedText,
+    data: status === 'loading' ? firstRunData() : data,
+  }));
 }
 
 /** Brings memory level with the device. False if what it holds is unknown, and so must not be written over. */
@@ -45,15 +61,14 @@ async function catchUp(): Promise<boolean> {
   try {
     storedText = await AsyncStorage.getItem(DATA_KEY);
   } catch {
-    if (known.status !== 'ready') useDataStore.setState({ status: 'failed', failure: 'readFailed' });
+    if (known.status !== 'ready') fail('readFailed', known.storedText);
     return false;
   }
   if (known.status === 'ready' && storedText === known.storedText) return true;
 
   const read = storedText === null ? { data: firstRunData() } : readDocument(storedText);
   if ('fault' in read) {
-    const failure = read.fault === 'newerVersion' ? 'newerVersion' : 'damaged';
-    useDataStore.setState({ status: 'failed', failure, storedText });
+    fail(read.fault === 'newerVersion' ? 'newerVersion' : 'damaged', storedText);
     return false;
   }
   show(read.data, storedText);

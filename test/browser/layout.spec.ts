@@ -47,7 +47,7 @@ for (const language of LANGUAGES) {
           for (const screen of SCREENS) {
             await page.setViewportSize(screen);
             await nextFrames(page);
-            for (const fault of await page.evaluate(layoutFaults))
+            for (const fault of await page.evaluate(layoutFaults, textSize > 100))
               faults.push(`${view} at ${screen.width}: ${fault}`);
             if (process.env.FLORIN_SCREENSHOTS)
               await keepPictures(page, `${view}.${language}.${textSize}`, screen);

@@ -1,5 +1,9 @@
-/** Runs in the page. Lists text that is cut off, broken inside a word, or drawn over other text. */
-export function layoutFaults() {
+/**
+ * Runs in the page. Lists text that is cut off, broken inside a word, or drawn over other text. In large
+ * text a long word may be wider than a line, and a name than its field, but a figure never.
+ */
+export function layoutFaults(isLarge) {
+  const mustBeWhole = (text) => !isLarge || /[.,]\d/.test(text);
   const SLACK = 1.5;
   const top = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.getElementById('root');
   const faults = new Set();
@@ -33,7 +37,7 @@ export function layoutFaults() {
       if (!box) continue;
       const { scroller, sticksOut } = placeOf(text.parentElement, box);
       const under = drawn.find((other) => other.scroller === scroller && overlap(other.box, box));
-      if (rest) faults.add(`"${word}" is broken`);
+      if (rest && mustBeWhole(word)) faults.add(`"${word}" is broken`);
       if (sticksOut) faults.add(`"${word}" overflows`);
       if (under) faults.add(`"${word}" covers "${under.word}"`);
       drawn.push({ word, box, scroller });
@@ -41,7 +45,8 @@ export function layoutFaults() {
   }
 
   for (const input of top.querySelectorAll('input')) {
-    if (input.scrollWidth > input.clientWidth + SLACK) faults.add(`"${input.value}" does not fit its field`);
+    if (mustBeWhole(input.value) && input.scrollWidth > input.clientWidth + SLACK)
+      faults.add(`"${input.value}" does not fit its field`);
   }
   if (document.documentElement.scrollWidth > window.innerWidth) faults.add('the page scrolls sideways');
   return [...faults];

@@ -17,7 +17,8 @@ test('with entries of every kind, all screens together ask only for the four fee
   await visitViews({ app, page }, 'en', () => page.clock.runFor(1000));
 
   const isAppFile = (request) =>
-    request.url().startsWith(origin) && ['document', 'script', 'font'].includes(request.resourceType());
+    request.url().startsWith(origin) &&
+    ['document', 'script', 'font', 'image'].includes(request.resourceType());
   const sent = requests.filter((request) => !isAppFile(request));
   expect([...new Set(sent.map((request) => `${request.method()} ${request.url()}`))].sort()).toEqual([
     'GET https://api.coingecko.com/api/v3/coins/markets?vs_currency=eur&order=market_cap_desc&per_page=250&page=1',
