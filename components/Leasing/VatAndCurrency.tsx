@@ -5,6 +5,7 @@ import { ChoiceInput } from '@/components/Form/ChoiceInput';
 import { CurrencyInput } from '@/components/Form/CurrencyInput';
 import { FieldFold } from '@/components/Form/FieldFold';
 import { NumberInput } from '@/components/Form/NumberInput';
+import { ResetChip } from '@/components/Form/ResetChip';
 import { useSettledAnswer, useValue } from '@/components/Form/useForm';
 import { Columns } from '@/components/ui/Layout';
 import { isFailure, leaseVat, VAT_BASES } from '@/engine';
@@ -36,6 +37,7 @@ function NetAndGross({ calculator }: PartProps): ReactNode {
 
 export function VatAndCurrency({ calculator }: PartProps): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const vatBasis = useValue(calculator, 'vatBasis') ?? 'included';
   return (
     <FieldFold
@@ -56,6 +58,11 @@ export function VatAndCurrency({ calculator }: PartProps): ReactNode {
         <NumberInput form={calculator} name="vatPct" label={t('leasing.vat.rate')} />
         <CurrencyInput form={calculator} name="currency" label={t('leasing.vat.currency')} />
       </Columns>
+      <ResetChip
+        form={calculator}
+        name="vatPct"
+        label={t('savings.resetTax', { rate: format.percent(calculator.place.country.vatStandard) })}
+      />
       <NetAndGross calculator={calculator} />
     </FieldFold>
   );
