@@ -9,11 +9,11 @@ export interface Valuation {
 
 /**
  * An amount in the valuation's currency, or null if there is no rate. One that converts to more than
- * can be shown is Infinity, which fails the size check of any sum that holds it.
+ * can be shown is infinite, which fails the size check of any sum that holds it.
  */
 export function valueIn({ currency, tables }: Valuation, amount: number, from: string): number | null {
   if (from === currency) return amount;
   const conversion = convertCurrency({ amount, from, to: currency, tables });
   if (!isFailure(conversion)) return conversion.converted;
-  return conversion.error === 'resultTooLarge' ? Infinity : null;
+  return conversion.error === 'resultTooLarge' ? Math.sign(amount) * Infinity : null;
 }

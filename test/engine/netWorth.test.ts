@@ -53,7 +53,8 @@ describe('netWorth', () => {
 
   test('refuses a category of the other kind, and a total too large to show', () => {
     expect(netWorth({ items: [item('asset', 1, 'EUR', 'loans')], ...inEuros }).error).toBe('outOfRange');
-    expect(netWorth({ items: [item('asset', 1e12)], currency: 'IDR', tables }).error).toBe('resultTooLarge');
+    for (const kind of ITEM_KINDS)
+      expect(netWorth({ items: [item(kind, 1e12)], currency: 'IDR', tables }).error).toBe('resultTooLarge');
   });
 
   test('over the whole range, the categories add up to the total', () => {
