@@ -29,6 +29,8 @@ module.exports = {
       ],
       moduleNameMapper: {
         ...alias,
+        // The entry that Metro takes for a phone.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
         '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       },
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>

@@ -39,7 +39,7 @@ export interface CountryProfile {
 /** The profiles as bundled. For the figures in force on a day, use `countryProfile`. */
 export const countries = data.countries as readonly CountryProfile[];
 
-export interface CountrySource {
+interface CountrySource {
   name: string;
   title: string;
   date: string | null;

@@ -12,7 +12,7 @@ import { fromCents, toCents } from './money';
 /** Coins are always quoted in euros, so that the request is the same for everyone. */
 export const COIN_CURRENCY = 'EUR';
 
-export interface HeldCoin {
+interface HeldCoin {
   quantity: number;
   buyPrice: number;
   buyCurrency: string;
@@ -20,7 +20,7 @@ export interface HeldCoin {
   price: number | null;
 }
 
-export interface Profit {
+interface Profit {
   value: number;
   cost: number;
   /** Negative for a loss. */
@@ -29,9 +29,9 @@ export interface Profit {
   profitPct: number | null;
 }
 
-export type HoldingProfit = Outcome<Profit, 'noPrice' | NoRateReason>;
+type HoldingProfit = Outcome<Profit, 'noPrice' | NoRateReason>;
 
-export interface Portfolio<Held> extends Profit {
+interface Portfolio<Held> extends Profit {
   /** The holdings that the totals lack, for want of a price or a rate. None is ever counted as 0. */
   leftOut: Held[];
 }

@@ -11,11 +11,11 @@ export interface YearValue {
   value: number | null;
 }
 
-export interface PublishedValue extends YearValue {
+interface PublishedValue extends YearValue {
   value: number;
 }
 
-export interface InflationInput {
+interface InflationInput {
   amount: number;
   startYear: number;
   endYear: number;
@@ -32,7 +32,7 @@ export interface Inflation {
   purchasingPowerPct: number;
 }
 
-export interface MissingYear extends Failure<'missingYear'> {
+interface MissingYear extends Failure<'missingYear'> {
   year: number;
 }
 
@@ -95,7 +95,7 @@ export function inflation({
 }
 
 /** The three parts of general government debt at each year's end, as a share of GDP. */
-export type DebtParts = Record<'securities' | 'loans' | 'deposits', readonly YearValue[]>;
+type DebtParts = Record<'securities' | 'loans' | 'deposits', readonly YearValue[]>;
 
 /**
  * Public debt as the EU defines it: securities, loans, and currency and deposits. A year needs the first

@@ -1,7 +1,7 @@
 import { solveGrowth, type Growth, type Valuation } from './rateSolver';
 
 /** `count` equal payments in months 1, 2, …, and a final sum `delay` months after the last of them. */
-export interface LevelPayments {
+interface LevelPayments {
   payment: number;
   count: number;
   final: number;

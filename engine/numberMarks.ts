@@ -1,4 +1,4 @@
-export interface NumberMarks {
+interface NumberMarks {
   /** The dot or comma that groups thousands, or null where spaces or apostrophes do. */
   thousands: '.' | ',' | null;
   decimal: '.' | ',';

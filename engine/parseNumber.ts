@@ -4,16 +4,16 @@ import { marksOf } from './numberMarks';
 
 export type NumberKind = 'amount' | 'percent' | 'rate' | 'quantity' | 'integer';
 
-export type NumberError = 'empty' | 'negative' | 'invalid' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge';
+type NumberError = 'empty' | 'negative' | 'invalid' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge';
 
-export interface NumberText {
+interface NumberText {
   text: string;
   kind: NumberKind;
   locale: string;
 }
 
 /** An ambiguous text comes with its two readings, each as text that reads only one way. */
-export type ParsedNumber = { value: number } | { error: NumberError; readings?: [string, string] };
+type ParsedNumber = { value: number } | { error: NumberError; readings?: [string, string] };
 
 function atEitherEnd(unit: string): RegExp {
   return new RegExp(`^(?:${unit})|(?:${unit})$`, 'i');

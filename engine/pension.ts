@@ -8,7 +8,7 @@ export const MAX_AGE = 100;
 /** The years of contributions that earn the whole replacement rate. */
 export const FULL_CAREER_YEARS = 40;
 
-export interface PensionInput {
+interface PensionInput {
   currentAge: number;
   retirementAge: number;
   /** Today's monthly salary. */

@@ -4,7 +4,7 @@ import { fromCents, MILLIONTHS, mulDivRound, percentOfCents, toCents, toMilliont
 
 export const VAT_MODES = ['add', 'extract'] as const;
 
-export interface VatInput {
+interface VatInput {
   /** The net amount when adding VAT, the gross amount when extracting it. */
   amount: number;
   mode: (typeof VAT_MODES)[number];

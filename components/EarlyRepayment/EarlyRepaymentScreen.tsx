@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CalculatorScreen } from '@/components/Calculator/CalculatorScreen';
-import { describeLoanTerms, LoanTerms } from '@/components/Calculator/LoanTerms';
+import { describeLoanTerms } from '@/components/Calculator/loanFields';
+import { LoanTerms } from '@/components/Calculator/LoanTerms';
 import { Schedule } from '@/components/Calculator/Schedule';
 import { useCalculator } from '@/components/Calculator/useCalculator';
 import { NumberInput } from '@/components/Form/NumberInput';

@@ -1,4 +1,4 @@
-import { LOAN_EXAMPLE, loanTermFields } from '@/components/Calculator/LoanTerms';
+import { LOAN_EXAMPLE, loanTermFields } from '@/components/Calculator/loanFields';
 import { type AnswerOf, type CalculatorOf, defineCalculator } from '@/components/Calculator/useCalculator';
 import { field } from '@/components/Form/fields';
 import { earlyRepayment } from '@/engine';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CalculatorScreen } from '@/components/Calculator/CalculatorScreen';
-import { describeLoanTerms, LoanTerms } from '@/components/Calculator/LoanTerms';
+import { describeLoanTerms } from '@/components/Calculator/loanFields';
+import { LoanTerms } from '@/components/Calculator/LoanTerms';
 import { useCalculator } from '@/components/Calculator/useCalculator';
 import type { ResultCardProps } from '@/components/ui/ResultCard';
 import { aprOfSchedule } from '@/engine';

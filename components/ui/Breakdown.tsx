@@ -5,7 +5,7 @@ import { useStyles } from './Breakdown.styles';
 import { Caption, Text } from './Text';
 
 /** Ties a row or a legend to its part of a bar or chart. */
-export function Dot({ color }: { color: ColorRole }): ReactNode {
+function Dot({ color }: { color: ColorRole }): ReactNode {
   return <View style={[useStyles().dot, { backgroundColor: useColors()[color] }]} />;
 }
 

@@ -1,3 +1,2 @@
 export * from './debtPlans';
 export * from './debtsOwed';
-export type { DebtPlan } from './payOff';

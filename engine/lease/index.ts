@@ -3,7 +3,7 @@ export { checkOffer, type PrintedRateCheck } from './checkOffer';
 export { RATE_TYPES, RESIDUAL_DUES, TIMINGS } from './contract';
 export type { LeaseResult } from './cost';
 export { lease } from './lease';
-export { leaseAgainstLoan, type LeaseAgainstLoan } from './leaseAgainstLoan';
+export { leaseAgainstLoan } from './leaseAgainstLoan';
 export { leaseRate } from './leaseRate';
 export { leaseVat, VAT_BASES } from './leaseVat';
 export type { MatchingTerms } from './matchingTerms';

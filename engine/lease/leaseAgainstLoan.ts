@@ -12,7 +12,7 @@ interface LeaseAgainstLoanInput {
   loanFees?: number;
 }
 
-export interface LeaseAgainstLoan {
+interface LeaseAgainstLoan {
   loan: LoanInput;
   payment: number;
   aprPct: number | null;

@@ -6,7 +6,7 @@ export type LeaseMarket = keyof typeof presets;
 
 export type MarketWord = keyof typeof presets.GB.words;
 
-export interface LeasePreset {
+interface LeasePreset {
   conventions: Conventions;
   /** `checked`: published offers reproduce. `assumed`: no offer with full figures was found. */
   basis: 'checked' | 'assumed';

@@ -3,7 +3,7 @@ import { fromCents } from '../money';
 import { loan, type LoanInput, type LoanResult } from './loan';
 import { totalCents } from './schedule';
 
-export interface EarlyRepaymentResult {
+interface EarlyRepaymentResult {
   monthsSaved: number;
   interestSaved: number;
   asAgreed: LoanResult;

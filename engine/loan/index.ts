@@ -1,3 +1,3 @@
-export { earlyRepayment, type EarlyRepaymentResult } from './earlyRepayment';
+export { earlyRepayment } from './earlyRepayment';
 export { loan, LOAN_TYPES, type LoanInput, type LoanResult } from './loan';
-export { scheduleByYear, type ScheduleRow, type ScheduleYear } from './schedule';
+export { scheduleByYear, type ScheduleRow } from './schedule';

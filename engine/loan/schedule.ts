@@ -9,7 +9,7 @@ export interface ScheduleRow {
   balance: number;
 }
 
-export interface ScheduleYear extends Omit<ScheduleRow, 'month'> {
+interface ScheduleYear extends Omit<ScheduleRow, 'month'> {
   year: number;
   rows: ScheduleRow[];
 }

@@ -13,7 +13,7 @@ interface HistoryInput extends Valuation {
   snapshots: readonly Snapshot[];
 }
 
-export interface NetWorthHistory {
+interface NetWorthHistory {
   /** Oldest first. */
   points: { date: string; total: number }[];
   /** The currencies of the snapshots that are left out for want of a rate. */

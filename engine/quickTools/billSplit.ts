@@ -15,7 +15,7 @@ interface Share {
   amount: number;
 }
 
-export interface BillSplitResult {
+interface BillSplitResult {
   tip: number;
   total: number;
   /** Adds up to the total. Where it does not divide evenly, the first group pays a cent more. */

@@ -7,7 +7,7 @@ interface DiscountInput {
   discountPct: number;
 }
 
-export interface DiscountResult {
+interface DiscountResult {
   finalPrice: number;
   saving: number;
 }

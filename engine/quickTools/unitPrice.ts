@@ -26,7 +26,7 @@ interface UnitPriceInput {
   unitB: QuantityUnit;
 }
 
-export interface UnitPriceResult {
+interface UnitPriceResult {
   per: BaseUnit;
   /** Unrounded, as one piece of a large pack can cost less than a cent. */
   unitPriceA: number;

@@ -1,7 +1,7 @@
 import type { PayslipStep } from './types';
 
 /** One of a rising list. It includes its limit; `null` is no limit. */
-export interface Band {
+interface Band {
   upTo: number | null;
 }
 

@@ -8,7 +8,7 @@ import { salaryRules } from './ruleSets';
 import { lowestReaching, type Probe } from './solver';
 
 /** A monthly net is that of an ordinary payment. */
-export type GrossSalaryInput = Employee & ({ netAnnual: number } | { netMonthly: number });
+type GrossSalaryInput = Employee & ({ netAnnual: number } | { netMonthly: number });
 
 const CENT = 0.01;
 

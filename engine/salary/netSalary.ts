@@ -7,7 +7,7 @@ import type { SalaryCountry } from './ruleSets';
 import type { Assessment, PayRun, Payslip } from './types';
 
 /** A monthly gross is one ordinary payment: with 14 payments, the year's gross is 14 of them. */
-export type NetSalaryInput = Employee & ({ grossAnnual: number } | { grossMonthly: number });
+type NetSalaryInput = Employee & ({ grossAnnual: number } | { grossMonthly: number });
 
 export interface Salary {
   country: SalaryCountry;

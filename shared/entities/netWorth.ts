@@ -21,4 +21,3 @@ export const netWorthSnapshotSchema = z.object({
 });
 
 export type NetWorthItem = z.infer<typeof netWorthItemSchema>;
-export type NetWorthSnapshot = z.infer<typeof netWorthSnapshotSchema>;

@@ -19,7 +19,6 @@ export const size = {
   field: 60,
   row: 60,
   tile: 62,
-  segment: 44,
   iconButton: 40,
   chip: 36,
   flag: 32,
@@ -36,4 +35,4 @@ export const stroke = { edge: 1, focus: 2, icon: 1.75, line: 2 } as const;
 
 export const opacity = { disabled: 0.4, pressed: 0.7, fill: 0.2 } as const;
 
-export const motion = { press: 120, slide: 200, sheet: 280, pressScale: 0.98 } as const;
+export const motion = { slide: 200, sheet: 280, pressScale: 0.98 } as const;

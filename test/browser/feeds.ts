@@ -28,7 +28,7 @@ const COINS = [
   coin('shiba', 0.00001234),
 ];
 
-export function reply(route, body, status = 200) {
+function reply(route, body, status = 200) {
   return route.fulfill({ status, body, headers: { 'access-control-allow-origin': '*' } });
 }
 

@@ -42,7 +42,7 @@ test("the notification gives the threshold, the rate, its bank and its day in th
   await refreshWith(dollarAt(1.11));
   expect(notifier.show.mock.calls[0][0]).toMatchObject({
     title: 'EUR/USD liegt über 1,10125',
-    body: 'EZB-Referenzkurs vom 6. Jan. 2027: 1,1100',
+    body: 'Letzter Kurs: 1,1100 (EZB, 6. Jan. 2027)',
   });
 });
 

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import { fetchText } from '@/shared/http/fetchText';
 import { createFeed } from '@/shared/services/feed/createFeed';
-import { clearCaches } from '@/shared/services/storage/cache';
+import { eraseData } from '@/shared/stores/useDataStore';
 
 import { FAULTS, setUpFeedServer } from '../support/feedServer';
 
@@ -31,7 +31,7 @@ beforeEach(async () => {
   now = Date.parse('2027-01-07T10:00:00Z');
   jest.spyOn(Date, 'now').mockImplementation(() => now);
   server.serve(edition(2));
-  await clearCaches();
+  await eraseData();
 });
 
 test('each key has its own cache, which a restart reads with no request', async () => {
@@ -132,7 +132,7 @@ test('setting the clock back does not prolong a wait', async () => {
 });
 
 test('a reply that arrives after Delete all is dropped', async () => {
-  server.serve(edition(2), (response, body) => clearCaches().then(() => response.end(body)));
+  server.serve(edition(2), (response, body) => eraseData().then(() => response.end(body)));
   const feed = startFeed();
   expect(await feed.refresh('a', 'auto')).toBe('skipped');
   expect(feed.store.getState()).toEqual({});

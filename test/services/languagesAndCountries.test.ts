@@ -64,7 +64,10 @@ describe.each(LANGUAGES)('in %s', (language) => {
         const opened = readForm(calculator, draftsFrom(calculator.fields, defaults), locale);
         expect(opened.answer.values).toMatchObject(filledIn[tool] ?? {});
 
-        const retyped = Object.entries(opened.fields).map(([name, { text }]) => [name, { text, locale }]);
+        const retyped = Object.entries(opened.fields).map(([name, { text, inOtherUnit }]) => [
+          name,
+          { text, inOtherUnit, locale },
+        ]);
         expect(readForm(calculator, Object.fromEntries(retyped), locale).answer).toEqual(opened.answer);
       }
     });

@@ -1,7 +1,7 @@
 import { wiring } from '@/shared/config/wiring';
 import { indicatorFeed, seriesKey } from '@/shared/services/indicators/indicatorFeed';
 import { worldBankSource } from '@/shared/services/indicators/worldBank';
-import { clearCaches } from '@/shared/services/storage/cache';
+import { eraseData } from '@/shared/stores/useDataStore';
 import { WORLD_BANK_ERROR, WORLD_BANK_NO_DATA, worldBankReply } from '../support/economyReplies';
 import { FAULTS, setUpFeedServer } from '../support/feedServer';
 import { setUpClock } from '../support/clock';
@@ -27,7 +27,7 @@ const onLastRequest = (fault) => (response, body, expire) =>
 
 beforeEach(async () => {
   wiring.indicators = worldBankSource(server.address);
-  await clearCaches();
+  await eraseData();
 });
 
 describe('the source', () => {

@@ -9,7 +9,7 @@ const replySchema = z.tuple([
   ),
 ]);
 
-export interface WorldBankPage {
+interface WorldBankPage {
   pages: number;
   release: string;
   points: YearValue[];
