@@ -1,13 +1,13 @@
 import * as z from 'zod/mini';
 import { MAX_RESULT } from '@/engine/limits';
 import { categoryFitsKind, ITEM_CATEGORIES, ITEM_KINDS } from '@/engine/netWorth/categories';
-import { amountField, currencyField, dayField, idField, textField } from './fields';
+import { amountField, choiceField, currencyField, dayField, idField, textField } from './fields';
 
 export const netWorthItemSchema = z
   .object({
     id: idField,
-    kind: z.enum(ITEM_KINDS),
-    category: z.enum([...ITEM_CATEGORIES.asset, ...ITEM_CATEGORIES.liability]),
+    kind: choiceField(ITEM_KINDS),
+    category: choiceField([...ITEM_CATEGORIES.asset, ...ITEM_CATEGORIES.liability]),
     name: textField,
     value: amountField,
     currency: currencyField,

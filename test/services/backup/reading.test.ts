@@ -32,6 +32,9 @@ test.each([
   ['unknown keys', withEachObject((value) => ({ ...value, note: { seen: true } }))],
   ['a key named __proto__', backup.replace('"language"', '"__proto__": { "onboarded": false }, "language"')],
   ['a space between date and time', backup.replaceAll('T10:30', ' 10:30')],
+  ['codes in another case', backup.replaceAll('"EUR"', '" eur"').replaceAll('"asset"', '"Asset"')],
+  ['days with dots', backup.replace(/"(\d{4})-(\d\d)-(\d\d)"/g, '"$3.$2.$1"')],
+  ['days with the year first and slashes', backup.replace(/"(\d{4})-(\d\d)-(\d\d)"/g, '"$1/$2/$3"')],
   ['escaped letters', backup.replaceAll('ü', '\\u00fc')],
   ['numbers spelled another way', backup.replace(/"version": \d+/, '$&.0').replaceAll('9400', '9.4E3')],
 ])('a backup with %s reads the same', async (_title, content) => {
@@ -133,8 +136,8 @@ test.each(['<b>$&</b>', '{{field}} {{place}} {{name}}', '$t(backup.parts.debts)'
 );
 
 test('the message quotes a value that is not one of those allowed', async () => {
-  expect(describeFault(translatorFor('en'), await read(edited('settings.currency', '"eur "')))).toBe(
-    'Settings, field “Currency” (currency): Florin does not accept the value "eur ".',
+  expect(describeFault(translatorFor('en'), await read(edited('settings.currency', '"euro"')))).toBe(
+    'Settings, field “Currency” (currency): Florin does not accept the value "euro".',
   );
 });
 
