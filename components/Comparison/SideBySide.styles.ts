@@ -20,5 +20,6 @@ export const useStyles = themedStyles((colors) => ({
     paddingRight: space.xs,
     borderRadius: radius.unit,
   },
+  cornerTick: { position: 'absolute', top: -space.sm, right: 0 },
   best: { backgroundColor: colors.positiveSoft },
 }));

@@ -84,7 +84,11 @@ function Cells({ row: { name, label, texts, best }, columns, bestLabel, variant 
         >
           {texts[place]}
         </Text>
-        {isBest && <Icon of={Check} color="positive" size={size.inlineIcon} />}
+        {isBest && (
+          <View style={variant !== 'body' && styles.cornerTick}>
+            <Icon of={Check} color="positive" size={size.inlineIcon} />
+          </View>
+        )}
       </View>
     );
   });

@@ -51,7 +51,7 @@ export function HistoryCard({ pair, history }: { pair: Pair; history: RateHistor
         formatValue={format.rate}
       />
       <Divider />
-      <Columns minWidth={96}>
+      <Columns minWidth={76}>
         {MEASURES.map((name) => (
           <Stat
             key={name}

@@ -9,7 +9,7 @@ export function LanguageTile({ language }: { language: Language }): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.tile, styles.quiet]}>
-      <Text variant="label" weight="semibold" allowFontScaling={false}>
+      <Text variant="label" weight="semibold" maxFontSizeMultiplier={1}>
         {language.toUpperCase()}
       </Text>
     </View>

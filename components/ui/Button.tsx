@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { useIsCramped } from '@/shared/theme';
 import { useStyles } from './Button.styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,7 +22,7 @@ export function Button({ tone = 'action', icon, ...control }: ButtonProps): Reac
   const styles = useStyles();
   return (
     <Touchable role="button" style={[styles.button, styles[tone]]} {...control}>
-      {icon && <Icon of={icon} color={INK[tone]} />}
+      {!useIsCramped() && icon && <Icon of={icon} color={INK[tone]} />}
       <Text weight="semibold" color={INK[tone]} align="center">
         {control.label}
       </Text>

@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLabelRoom } from '@/shared/theme';
+import { space, useLabelRoom } from '@/shared/theme';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
 import { useStyles } from './Screen.styles';
@@ -29,13 +29,13 @@ export function Header({ title, middle, leading, actions }: HeaderProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Inline gap="md" justify="flex-end" wrap style={styles.header}>
+    <Inline justify="flex-end" wrap style={styles.header}>
       {leading === undefined ? (
         <IconButton icon={ArrowLeft} label={t('common.back')} testID="back" onPress={goBack} />
       ) : (
         leading
       )}
-      <View style={useLabelRoom(title, 'title')}>
+      <View style={[styles.title, useLabelRoom(title, 'title', space.xs)]}>
         {middle ?? (
           <Text variant="title" role="heading" testID="title">
             {title}

@@ -11,6 +11,7 @@ export const column = {
 export const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.bg },
   header: { ...column, minHeight: size.header, paddingVertical: space.sm },
+  title: { paddingLeft: space.xs },
   actions: { flexShrink: 1 },
   content: { ...column, flexGrow: 1, paddingBottom: space.lg },
   blocks: { gap: space.md },

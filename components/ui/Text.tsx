@@ -45,17 +45,16 @@ export const Text = memo(function Text({
   ...rest
 }: TextProps): ReactNode {
   const ink = useColors()[color];
-  const look = registered(`${variant} ${weight} ${ink} ${align} ${tabular} ${grow}`, () => ({
-    ...textStyle(variant, weight, tabular),
+  const limit = rest.maxFontSizeMultiplier ?? scaleLimit(variant);
+  const look = registered(`${limit} ${variant} ${weight} ${ink} ${align} ${tabular} ${grow}`, () => ({
+    ...textStyle(variant, weight, tabular, limit),
     color: ink,
     textAlign: align,
     minWidth: 0,
     maxWidth: '100%',
     ...(grow ? { flex: 1 } : { flexShrink: 1 }),
   }));
-  return (
-    <NativeText maxFontSizeMultiplier={scaleLimit(variant)} style={style ? [look, style] : look} {...rest} />
-  );
+  return <NativeText maxFontSizeMultiplier={limit} style={style ? [look, style] : look} {...rest} />;
 });
 
 /** A small muted line, which takes no room when there is nothing to say. */

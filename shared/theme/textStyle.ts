@@ -14,9 +14,14 @@ export function scaleLimit(variant: TextVariant): number {
   return typeScale[variant].fontSize >= typeScale.title.fontSize ? maxTextScale.large : maxTextScale.text;
 }
 
-export function textStyle(variant: TextVariant, weight?: Weight, tabular = false): TextStyle {
+export function textStyle(
+  variant: TextVariant,
+  weight?: Weight,
+  tabular = false,
+  limit = scaleLimit(variant),
+): TextStyle {
   const type = typeScale[variant];
-  const scale = Math.min(ownTextScale, scaleLimit(variant));
+  const scale = Math.min(ownTextScale, limit);
   return {
     fontFamily: weight ? fontFamily[weight] : type.fontFamily,
     fontSize: type.fontSize * scale,

@@ -1,4 +1,4 @@
-import { expect, test } from './app';
+import { expect, NOW, test } from './app';
 
 test('an invalid field has a message, and there is no result to save', async ({ app }) => {
   await app.open('/loan?principal=-5&annualRatePct=101&months=720');
@@ -60,4 +60,18 @@ test('Copy gives the inputs and results in words', async ({ app, page, context }
   const text = await page.evaluate(() => navigator.clipboard.readText());
   expect(text).toContain('Laufzeit: 25 Jahre');
   expect(text).toMatch(/Monatsrate: 1\.055,67\s€/);
+});
+
+test('the details catch up with a run of keystrokes, and never outlast an error', async ({ app, page }) => {
+  await app.open('/pension?salaryGrowthPct=0');
+  await app.field('salary').focus();
+  await page.clock.pauseAt(Date.parse(NOW) + 3_600_000);
+  await app.fill({ salary: '4' });
+  await app.field('salary').pressSequentially('321');
+  await page.clock.runFor(300);
+  await expect(app.result('finalSalary')).toHaveText('€4,321.00');
+
+  await app.field('salary').pressSequentially('0x');
+  await page.clock.runFor(50);
+  await expect(app.result('finalSalary')).toBeHidden();
 });

@@ -181,6 +181,13 @@ test('a Romanian business lease in euros shows VAT, and the payment in lei', asy
   await expect(app.id('converted-payment')).toHaveText(/2,257\.10 a month.*2,731\.10 with VAT.*5 Jan 2027/);
 });
 
+test('an edited VAT rate can follow the country again', async ({ app }) => {
+  await app.open('/leasing?vatPct=7');
+  await app.tap('vat-and-currency');
+  await app.tap('reset-vatPct');
+  await expect(app.field('vatPct')).toHaveValue('19');
+});
+
 test('without rates a foreign contract still works', async ({ app }) => {
   await app.open('/leasing?currency=EUR', ROMANIA);
   await expect(app.id('converted-payment')).toContainText('No rates yet');

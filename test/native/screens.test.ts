@@ -9,6 +9,9 @@ import { sampleData, storedAs } from '../support/personalData';
 
 // The phone's own components and library entries, which the web build never runs.
 
+// The first test also compiles the app.
+jest.setTimeout(600_000);
+
 const routes = readdirSync('app')
   .filter((file) => /^[a-z]/.test(file) && !/^(index|welcome)/.test(file))
   .map((file) => `/${file.replace('.tsx', '')}`);
@@ -16,7 +19,7 @@ const routes = readdirSync('app')
 async function open(initialUrl) {
   await AsyncStorage.multiSet(Object.entries(storedAs(sampleData)));
   renderRouter('./app', { initialUrl });
-  await screen.findByTestId('title');
+  await screen.findByTestId('title', {}, { timeout: 30_000 });
   await settle();
 }
 
