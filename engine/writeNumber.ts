@@ -10,7 +10,15 @@ export function plainDecimal(value: number): string {
 }
 
 /** Text for a field that reads back the same in every locale: no grouping, and no doubtful three decimals. */
-export function writeNumber({ value, kind, locale }: { value: number; kind: NumberKind; locale: string }): string {
+export function writeNumber({
+  value,
+  kind,
+  locale,
+}: {
+  value: number;
+  kind: NumberKind;
+  locale: string;
+}): string {
   const text = plainDecimal(value);
   const isDoubtful = kind !== 'percent' && /\.\d{3}$/.test(text);
   return (isDoubtful ? `${text}0` : text).replace('.', marksOf(locale).decimal);

@@ -34,7 +34,8 @@ function numberIn(preset: Presets[string]): number | undefined {
 
 function numberDraft(preset: Presets[string], kind: NumberKind): Draft {
   const value = numberIn(preset);
-  const text = value === undefined ? String(preset ?? '') : writeNumber({ value, kind, locale: NEUTRAL_LOCALE });
+  const text =
+    value === undefined ? String(preset ?? '') : writeNumber({ value, kind, locale: NEUTRAL_LOCALE });
   return { text, locale: NEUTRAL_LOCALE };
 }
 

@@ -32,5 +32,9 @@ export function Gate({ route, children }: { route: Route; children: ReactNode })
   const failed = useDataStore((state) => state.status === 'failed');
   if (failed) return <StorageFailedScreen />;
   if (route.name === 'welcome') return onboarded ? <Redirect href={destination} /> : children;
-  return onboarded ? children : <ToFirstRun route={route} onLeave={wasOnboarded ? resumeAtHome : resumeThere} />;
+  return onboarded ? (
+    children
+  ) : (
+    <ToFirstRun route={route} onLeave={wasOnboarded ? resumeAtHome : resumeThere} />
+  );
 }

@@ -83,7 +83,9 @@ for (const [timezoneId, day, nineOClock] of [
       await page.clock.pauseAt(Date.parse(`${day}T${nineOClock}Z`) - 60_000);
       expect(shown).toEqual([]);
       await page.clock.fastForward('02:00');
-      await expect.poll(() => shown).toEqual([{ title: 'Rent', body: `Due on ${Number(day.slice(8))} Mar 2027` }]);
+      await expect
+        .poll(() => shown)
+        .toEqual([{ title: 'Rent', body: `Due on ${Number(day.slice(8))} Mar 2027` }]);
     });
   });
 }
