@@ -57,7 +57,8 @@ export function numberFormats(locale: string): NumberFormats {
   function writeMoney(amount: number, currency: string, decimals: number): string {
     const text = write(amount, 2, decimals, currency);
     const symbol = SYMBOLS[currency];
-    if (!symbol) return text;
+    // A line that is too short then breaks beside the code, and not between two digits.
+    if (!symbol) return text.replace(/\u00a0(?=[A-Z])|([A-Z])\u00a0/, '$1 ');
     return locale.startsWith('en') ? text.replace(/[A-Z]{3}\s?/, symbol) : text.replace(currency, symbol);
   }
 

@@ -50,7 +50,7 @@ for (const colorScheme of ['light', 'dark']) {
 test('a result is announced as one phrase', async ({ app, page }) => {
   await app.open('/loan');
   await app.fill({ principal: 100_000 });
-  await expect(page.locator('[aria-live=polite][aria-atomic=true]')).toHaveText('€527.84');
+  await expect(page.getByRole('status')).toHaveText('€527.84');
 });
 
 test('a thumb slides only while the system allows motion', async ({ app, page }) => {

@@ -25,7 +25,7 @@ test.each([
   [english.amount(1.005), '1.01'],
   [english.amount(41_234_567_890_123.45), '41,234,567,890,123.45'],
   [english.money(-12.5, 'GBP'), '−£12.50'],
-  [english.money(1500.5, 'ISK'), 'ISK\u00a01,500.50'],
+  [english.money(1500.5, 'ISK'), 'ISK 1,500.50'],
   [english.rate(1.172), '1.1720'],
   [english.rate(1 / 20_000), '0.00005000'],
   [english.price(0.00001234, 'EUR'), '€0.00001234'],
