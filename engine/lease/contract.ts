@@ -1,5 +1,5 @@
 import type { Failure, Outcome } from '../failure';
-import { isTerm, MAX_AMOUNT } from '../limits';
+import { MAX_AMOUNT, MAX_MONTHS } from '../limits';
 import { toCents } from '../money';
 
 export const RATE_TYPES = ['nominal', 'effective'] as const;
@@ -51,7 +51,7 @@ export function readContract(input: ContractInput): Outcome<Contract, 'downPayme
   if (!(upfrontFees >= 0 && upfrontFees <= max)) return refuse('upfrontFees');
   if (!(monthlyFees >= 0 && monthlyFees <= max)) return refuse('monthlyFees');
   if (!(purchaseFee >= 0 && purchaseFee <= max)) return refuse('purchaseFee');
-  if (!isTerm(months)) return refuse('months');
+  if (!(months >= 1 && months <= MAX_MONTHS && months % 1 === 0)) return refuse('months');
   if (rateType !== 'nominal' && rateType !== 'effective') return refuse('rateType');
   if (timing !== 'arrears' && timing !== 'advance') return refuse('timing');
   if (residualDue !== 'endOfTerm' && residualDue !== 'monthAfter') return refuse('residualDue');
