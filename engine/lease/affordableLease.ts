@@ -1,4 +1,5 @@
 import { isFailure, outOfRange, RESULT_TOO_LARGE, type Outcome } from '../failure';
+import { firstPassing } from '../firstPassing';
 import { isAmount, isPercent, MAX_AMOUNT } from '../limits';
 import { fromCents, percentOfCents, toCents } from '../money';
 import { readContract, type Contract } from './contract';
@@ -16,18 +17,6 @@ export interface AffordableLeaseInput extends Omit<LeaseInput, 'price'> {
 
 function shareOf(priceCents: number, percent?: number): number | null {
   return percent === undefined ? null : fromCents(percentOfCents(priceCents, percent));
-}
-
-/** The last whole number below `limit` for which `fits` holds, or 0. */
-function lastThatFits(limit: number, fits: (value: number) => boolean): number {
-  let low = 0;
-  let high = limit;
-  while (high - low > 1) {
-    const middle = Math.floor((low + high) / 2);
-    if (fits(middle)) low = middle;
-    else high = middle;
-  }
-  return low;
 }
 
 /**
@@ -62,7 +51,8 @@ export function affordableLease(
   if (paymentAt(limit) <= paymentAt(0)) return NOTHING_TO_PAY;
   if (paymentAt(limit) <= allowed) return RESULT_TOO_LARGE;
 
-  const found = contractAt(lastThatFits(limit, (price) => paymentAt(price) <= allowed));
+  const firstTooDear = firstPassing((price) => paymentAt(price) > allowed, 0, limit);
+  const found = contractAt(firstTooDear - 1);
   if (allowed <= 0 || found.downPayment >= found.price) return { error: 'budgetTooLow', field: 'budget' };
   return lease({ ...found, annualRatePct });
 }

@@ -1,3 +1,5 @@
+import { firstPassing } from '../firstPassing';
+
 /** What one gross gives. Gross, shortfall, gap and wobble are counted in the same unit, usually cents. */
 export interface Probe {
   /** How far the net is below the one wanted. */
@@ -19,17 +21,6 @@ const STEEPEST_RISE = 1.2;
  * raise. Later strides grow, to bound the work, and can pass over a gross that only just suffices.
  */
 const CAREFUL_STRIDES = 1200;
-
-/** Bisects between a gross that fails the test and one that passes it. */
-function firstPassing(passes: (gross: number) => boolean, from: number, to: number): number {
-  let [failing, passing] = [from, to];
-  while (passing - failing > 1) {
-    const middle = Math.floor((failing + passing) / 2);
-    if (passes(middle)) passing = middle;
-    else failing = middle;
-  }
-  return passing;
-}
 
 /**
  * The lowest whole gross up to `limit` that has no shortfall, or `null`.
