@@ -30,7 +30,7 @@ function CountryNet({ country, outcome, loading }: SalaryAbroad & { loading: boo
     if (source === 'fixed' || date === null) return kept;
     return t('salary.abroad.keptAtRate', {
       kept,
-      bank: t(`salary.abroad.banks.${source}`),
+      bank: t(`converter.banks.${source}`),
       date: format.date(date),
     });
   }
