@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { ComparedTool } from '@/engine';
 import type { Scenario } from '@/shared/entities/scenario';
-import { useDataStore } from '@/shared/stores/useDataStore';
+import { useEntries } from '@/shared/stores/entries';
 
 const MAX_COMPARED = 3;
 
@@ -16,7 +16,7 @@ export interface Choice {
 
 /** Which of a tool's saved scenarios are compared: the newest three, until the user picks others. */
 export function useChoice(tool: ComparedTool): Choice {
-  const scenarios = useDataStore(({ data }) => data.scenarios);
+  const scenarios = useEntries('scenarios');
   const saved = useMemo(
     () =>
       scenarios
