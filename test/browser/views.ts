@@ -19,7 +19,7 @@ export const VIEWS = {
   ),
   vat: ['/vat'],
   converter: ['/converter'],
-  'converter-picker': ['/converter', 'select-to'],
+  'converter-picker': ['/converter', 'select-from'],
   alerts: ['/alerts'],
   'alerts-sheet': ['/alerts', 'entry'],
   crypto: ['/crypto'],
