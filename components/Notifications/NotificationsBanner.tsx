@@ -6,7 +6,8 @@ import { Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/toast';
 import { askPermission, notifier, usePermissionStore } from '@/shared/services/notifications';
-import { changeSettings, useSettings } from '@/shared/stores/settings';
+import { useSettings } from '@/shared/stores/settings';
+import { setNotificationsEnabled } from './setNotificationsEnabled';
 
 /** Says why no notification will come, and offers the way to change that. Draws nothing if they will. */
 export function NotificationsBanner(): ReactNode {
@@ -14,12 +15,6 @@ export function NotificationsBanner(): ReactNode {
   const { notificationsEnabled } = useSettings();
   const denied = usePermissionStore(({ allowed }) => allowed === false);
   if (notificationsEnabled && !denied) return null;
-
-  async function switchOn(): Promise<void> {
-    const error = await changeSettings(() => ({ notificationsEnabled: true }));
-    toast.ifUnsaved(error);
-    if (!error) await askPermission();
-  }
 
   /** Once refused, the system no longer asks, and only its settings can grant the permission. */
   async function allow(): Promise<void> {
@@ -39,7 +34,7 @@ export function NotificationsBanner(): ReactNode {
         <Chip
           label={t(`notifications.remedies.${cause}`)}
           testID="allow-notifications"
-          onPress={notificationsEnabled ? allow : switchOn}
+          onPress={notificationsEnabled ? allow : () => setNotificationsEnabled(true)}
         />
       </Inline>
     </Notice>

@@ -2,20 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationsBanner } from '@/components/Notifications/NotificationsBanner';
+import { setNotificationsEnabled } from '@/components/Notifications/setNotificationsEnabled';
 import { RowGroup } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { toast } from '@/components/ui/toast';
 import { wantsNotifications } from '@/shared/entities/personalData';
-import { askPermission } from '@/shared/services/notifications';
-import { changeSettings, useSettings } from '@/shared/stores/settings';
+import { useSettings } from '@/shared/stores/settings';
 import { useDataStore } from '@/shared/stores/useDataStore';
-
-async function switchNotifications(notificationsEnabled: boolean): Promise<void> {
-  const error = await changeSettings(() => ({ notificationsEnabled }));
-  toast.ifUnsaved(error);
-  if (notificationsEnabled && !error) await askPermission();
-}
 
 export function NotificationsGroup(): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +23,7 @@ export function NotificationsGroup(): ReactNode {
           subtitle={t('settings.notificationsHint')}
           on={notificationsEnabled}
           testID="notifications"
-          onChange={switchNotifications}
+          onChange={setNotificationsEnabled}
         />
       </RowGroup>
       {needsPermission && <NotificationsBanner />}
