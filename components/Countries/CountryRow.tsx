@@ -29,7 +29,7 @@ export const CountryRow = memo(function CountryRow({ profile }: { profile: Count
       subtitle={currency}
       label={[name, currency, ...rates.map(({ label, text }) => `${label} ${text}`)].join(', ')}
       aside={
-        <Inline wrap style={styles.rates}>
+        <Inline wrap justify="flex-end">
           {rates.map(({ column, label, text }) => (
             <View key={column} style={column === 'interestTax' && styles.lastColumn}>
               <Text weight="semibold" align="right" tabular>
