@@ -2,58 +2,62 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type FlexStyle, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { Inline, Stack } from '@/components/ui/Layout';
+import { Inline } from '@/components/ui/Layout';
 import type { Pair } from '@/engine';
 import { haptics } from '@/shared/services/haptics';
 import { useContentWidth, useTextScale } from '@/shared/theme';
 import { CurrencyField } from './CurrencyField';
 
-/** What two currency codes with their flags and the button need, at the usual text size. */
-const LINE_WIDTH = 320;
+/** Minimum width, in points at text scale 1, of a row with both fields and the swap button. */
+const MIN_ROW_WIDTH = 320;
 
-/** From, swap and To. Picking the currency of the other side swaps the two. */
+/** Currency fields for `from` and `to`. Selecting the other field's currency swaps the two values. */
 export function PairFields({ from, to, onChange }: Pair & { onChange: (pair: Pair) => void }): ReactNode {
   const { t } = useTranslation();
-  const fitsOneLine = useContentWidth() >= LINE_WIDTH * useTextScale();
+  const fitsInOneRow = useContentWidth() >= MIN_ROW_WIDTH * useTextScale();
 
-  function swap(): void {
+  function swapCurrencies(): void {
     haptics.select();
     onChange({ from: to, to: from });
   }
 
-  const fromField = (
-    <CurrencyField
-      compact
-      label={t('converter.from')}
-      value={from}
-      testID="select-from"
-      onChange={(picked) => onChange({ from: picked, to: picked === to ? from : to })}
+  const swapButton = (
+    <IconButton
+      icon={fitsInOneRow ? ArrowLeftRight : ArrowUpDown}
+      tone="action"
+      label={t('converter.swap')}
+      testID="swap"
+      onPress={swapCurrencies}
     />
   );
-  const toField = (
-    <CurrencyField
-      compact
-      label={t('converter.to')}
-      value={to}
-      testID="select-to"
-      onChange={(picked) => onChange({ from: picked === from ? to : from, to: picked })}
-    />
-  );
+  // Both layouts keep the fields at the same tree position, so a rotation does not unmount an open picker.
+  const fieldStyle: FlexStyle = { flexGrow: 1, flexBasis: fitsInOneRow ? 0 : '100%' };
   return (
     <Inline>
-      <Stack grow>
-        {fromField}
-        {!fitsOneLine && toField}
-      </Stack>
-      <IconButton
-        icon={fitsOneLine ? ArrowLeftRight : ArrowUpDown}
-        tone="action"
-        label={t('converter.swap')}
-        testID="swap"
-        onPress={swap}
-      />
-      {fitsOneLine && <Stack grow>{toField}</Stack>}
+      <Inline grow wrap>
+        <View style={fieldStyle}>
+          <CurrencyField
+            compact
+            label={t('converter.from')}
+            value={from}
+            testID="select-from"
+            onChange={(currency) => onChange({ from: currency, to: currency === to ? from : to })}
+          />
+        </View>
+        {fitsInOneRow && swapButton}
+        <View style={fieldStyle}>
+          <CurrencyField
+            compact
+            label={t('converter.to')}
+            value={to}
+            testID="select-to"
+            onChange={(currency) => onChange({ from: currency === from ? to : from, to: currency })}
+          />
+        </View>
+      </Inline>
+      {!fitsInOneRow && swapButton}
     </Inline>
   );
 }

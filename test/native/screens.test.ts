@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import fc from 'fast-check';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { AccessibilityInfo, Dimensions, Modal } from 'react-native';
 import { anyParameter } from '../support/arbitraries';
 import { sampleData, storedAs } from '../support/personalData';
 
@@ -67,4 +67,25 @@ test('a screen reader hears the result once, when typing pauses', async () => {
     fireEvent.changeText(screen.getByTestId('field-principal'), text);
   await settle();
   expect(announce.mock.calls).toEqual([['Monthly payment: €527.84']]);
+});
+
+describe('rotating from landscape to a narrow portrait window', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  function setWindowSize({ width, height }) {
+    act(() => Dimensions.set({ window: { ...defaultWindow, width, height, fontScale: 1 } }));
+  }
+
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  test('keeps the target currency picker open', async () => {
+    setWindowSize({ width: 568, height: 320 });
+    await open('/converter');
+    await tap('select-to');
+
+    setWindowSize({ width: 320, height: 568 });
+
+    // DropDownPicker applies `display: 'none'` to its trigger only, but queries apply it to all descendants.
+    expect(screen.getByTestId('currency-search', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
 });
