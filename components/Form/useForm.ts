@@ -74,6 +74,18 @@ export function useValue<F extends Fields, Result, Name extends keyof F>(
   return useReading(form, ({ values }) => values[name]);
 }
 
+/** Subscribes to the values of the fields in `names`. Editing any other field causes no re-render. */
+export function useFieldValues<F extends Fields, Result>(
+  form: Form<F, Result>,
+  names: readonly (keyof F)[],
+): Partial<Values<F>> {
+  return useReading(form, ({ values }) => {
+    const selectedValues: Partial<Values<F>> = {};
+    for (const name of names) selectedValues[name] = values[name];
+    return selectedValues;
+  });
+}
+
 const TYPING_PAUSE_MS = 250;
 
 /**

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceInput } from '@/components/Form/ChoiceInput';
 import { FieldFold } from '@/components/Form/FieldFold';
 import { NumberInput } from '@/components/Form/NumberInput';
-import { useReading, useValue } from '@/components/Form/useForm';
+import { useFieldValues, useValue } from '@/components/Form/useForm';
 import { FieldHint } from '@/components/ui/InputBox';
 import { Columns, Stack } from '@/components/ui/Layout';
 import { useFormat } from '@/shared/i18n/useFormat';
@@ -52,13 +52,12 @@ const TermFields = memo(function TermFields({ calculator }: PartProps): ReactNod
   );
 });
 
-/** Folded away, under a summary of the terms in force. */
+/** Collapsible section of the convention and fee fields. Its subtitle lists their current values. */
 export function ContractTerms({ calculator }: PartProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const summary = useReading(calculator, ({ values }) =>
-    describeTerms(values, t, (amount) => format.money(amount, calculator.currency)).join(' · '),
-  );
+  const terms = useFieldValues(calculator, [...CONVENTIONS, ...FEES]);
+  const summary = describeTerms(terms, t, (amount) => format.money(amount, calculator.currency)).join(' · ');
   return (
     <FieldFold
       form={calculator}

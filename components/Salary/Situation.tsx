@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceInput, SwitchInput } from '@/components/Form/ChoiceInput';
 import { FieldFold } from '@/components/Form/FieldFold';
 import { NumberInput } from '@/components/Form/NumberInput';
-import { useReading } from '@/components/Form/useForm';
+import { useFieldValues, useReading } from '@/components/Form/useForm';
 import { RowGroup } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { Caption } from '@/components/ui/Text';
@@ -47,8 +47,9 @@ export function Situation({ form, options }: SituationProps): ReactNode {
   );
 }
 
-/** The folded options, summed up under the result. */
+/** Caption below the result that lists the current values of `options`. */
 export function Assumptions({ form, options }: SituationProps): ReactNode {
-  const line = useReading(form, ({ values }) => assumptionsLine(options, values));
-  return <Caption testID="assumptions">{line}</Caption>;
+  const optionNames = options.map(({ name }) => name);
+  const optionValues = useFieldValues(form, optionNames);
+  return <Caption testID="assumptions">{assumptionsLine(options, optionValues)}</Caption>;
 }
