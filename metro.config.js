@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -36,9 +37,22 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return asksForWiring ? { type: 'sourceFile', filePath: inProject(`dev/wiring.${services}.ts`) } : found;
 };
 
-// A module loads when it is first used, so Home does not wait for charts, sheets or other languages.
+/**
+ * Returns the absolute paths of the engine's modules, in the format of `inlineRequires.blockList`.
+ * An inlined `require()` would run on every iteration of their loops. Index files stay lazy.
+ * @returns {Record<string, true>}
+ */
+function getInlineRequiresBlockList() {
+  const modulePaths = fs
+    .readdirSync(inProject('engine'), { recursive: true })
+    .filter((file) => file.endsWith('.ts') && path.basename(file) !== 'index.ts')
+    .map((file) => inProject(path.join('engine', file)));
+  return Object.fromEntries(modulePaths.map((modulePath) => [modulePath, true]));
+}
+
+// `inlineRequires` evaluates a module on first use, so Home does not load charts, sheets or other languages.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList: getInlineRequiresBlockList() } },
 });
 
 if (services === 'relay') config.server.enhanceMiddleware = require('./dev/relay').enhanceMiddleware;
