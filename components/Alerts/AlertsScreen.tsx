@@ -39,7 +39,7 @@ export function AlertsScreen(): ReactNode {
       threshold: thresholdText(format, alert.threshold),
     });
 
-  function row(alert: Alert): RowProps {
+  function getRowProps(alert: Alert): RowProps {
     const title = ruleOf(alert);
     const subtitle = latestRateText(t, format, alertRate({ ...alert, tables }));
     const triggered =
@@ -51,7 +51,7 @@ export function AlertsScreen(): ReactNode {
       subtitle,
       label: [title, subtitle, triggered].filter(Boolean).join(', '),
       leading: <PairFlags from={alert.from} to={alert.to} />,
-      aside: triggered && <Badge icon={BellRing} tone="gold" label={triggered} testID="triggered" />,
+      badge: triggered && <Badge icon={BellRing} tone="gold" label={triggered} testID="triggered" />,
     };
   }
 
@@ -61,7 +61,7 @@ export function AlertsScreen(): ReactNode {
       actions={<RefreshButton feeds={Object.values(feeds)} />}
       editor={editor}
       above={editor.entries.some((alert) => alert.active) && <NotificationsBanner />}
-      row={row}
+      row={getRowProps}
       rowControl={(alert) => (
         <Switch
           on={alert.active}

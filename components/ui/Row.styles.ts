@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  badge: { flexShrink: 1 },
   aside: { flexShrink: 1, marginStart: 'auto' },
   opened: { paddingHorizontal: space.lg, paddingBottom: space.lg, paddingTop: space.xs, gap: space.md },
   flush: { paddingHorizontal: 0, paddingVertical: space.xs },

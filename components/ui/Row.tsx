@@ -15,6 +15,8 @@ export interface RowProps extends Partial<Omit<ComponentProps<typeof Touchable>,
   value?: string;
   /** Figures at the right; they drop under the title when both do not fit. Name them in `label`. */
   aside?: ReactNode;
+  /** Status badge after the title. When it wraps, it aligns to the start, whereas `aside` aligns to the end. */
+  badge?: ReactNode;
   icon?: LucideIcon;
   /** In place of an icon, such as a flag. */
   leading?: ReactNode;
@@ -25,7 +27,8 @@ export interface RowProps extends Partial<Omit<ComponentProps<typeof Touchable>,
 
 /** A line of a `RowGroup` or a list. With `onPress` it is a button and ends in a chevron. */
 export function Row(props: RowProps): ReactNode {
-  const { title, subtitle, value, aside, icon, leading, trailing, color, onPress, style, ...control } = props;
+  const { title, subtitle, value, aside, badge, icon, leading, trailing, color, onPress, style, ...control } =
+    props;
   const content = (
     <>
       {!useIsCramped() && (icon ? <Icon of={icon} color={color} /> : leading)}
@@ -41,6 +44,7 @@ export function Row(props: RowProps): ReactNode {
             {value}
           </Text>
         ) : null}
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
         {aside ? <View style={styles.aside}>{aside}</View> : null}
       </View>
       {trailing === undefined && onPress ? (
