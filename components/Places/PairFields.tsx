@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type FlexStyle, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Layout';
 import type { Pair } from '@/engine';
@@ -23,6 +23,24 @@ export function PairFields({ from, to, onChange }: Pair & { onChange: (pair: Pai
     onChange({ from: to, to: from });
   }
 
+  function renderField(side: keyof Pair): ReactNode {
+    const pair = { from, to };
+    const otherCurrency = side === 'from' ? to : from;
+    return (
+      <View style={{ flexGrow: 1, flexBasis: fitsInOneRow ? 0 : '100%' }}>
+        <CurrencyField
+          compact
+          label={t(`converter.${side}`)}
+          value={pair[side]}
+          testID={`select-${side}`}
+          onChange={(currency) =>
+            onChange(currency === otherCurrency ? { from: to, to: from } : { ...pair, [side]: currency })
+          }
+        />
+      </View>
+    );
+  }
+
   const swapButton = (
     <IconButton
       icon={fitsInOneRow ? ArrowLeftRight : ArrowUpDown}
@@ -33,29 +51,12 @@ export function PairFields({ from, to, onChange }: Pair & { onChange: (pair: Pai
     />
   );
   // Both layouts keep the fields at the same tree position, so a rotation does not unmount an open picker.
-  const fieldStyle: FlexStyle = { flexGrow: 1, flexBasis: fitsInOneRow ? 0 : '100%' };
   return (
     <Inline>
       <Inline grow wrap>
-        <View style={fieldStyle}>
-          <CurrencyField
-            compact
-            label={t('converter.from')}
-            value={from}
-            testID="select-from"
-            onChange={(currency) => onChange({ from: currency, to: currency === to ? from : to })}
-          />
-        </View>
+        {renderField('from')}
         {fitsInOneRow && swapButton}
-        <View style={fieldStyle}>
-          <CurrencyField
-            compact
-            label={t('converter.to')}
-            value={to}
-            testID="select-to"
-            onChange={(currency) => onChange({ from: currency === from ? to : from, to: currency })}
-          />
-        </View>
+        {renderField('to')}
       </Inline>
       {!fitsInOneRow && swapButton}
     </Inline>
