@@ -39,7 +39,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
 
 /**
  * Returns the absolute paths of the engine's modules, in the format of `inlineRequires.blockList`.
- * An inlined `require()` would run on every iteration of their loops. Index files stay lazy.
+ * An inlined `require()` would run on every iteration of their loops.
+ * Index files are omitted, so their named re-exports still load on first use.
  * @returns {Record<string, true>}
  */
 function getInlineRequiresBlockList() {
