@@ -15,8 +15,22 @@ const UNFINISHED = /NaN|undefined|Infinity|{{|\b[a-z]+\.[a-z]+[A-Z.]\w*[A-Z]/;
 test.use({ build: '.cache/demo', contextOptions: { reducedMotion: 'reduce' } });
 test.describe.configure({ timeout: 900_000 });
 
-const nextFrames = (page) =>
-  page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
+/**
+ * Waits for a browser frame, which dispatches pending resize events, and then for React to render.
+ * `page.clock` replaces `requestAnimationFrame` with a timer, so a ResizeObserver detects the frame.
+ */
+function waitForRender(page) {
+  return page.evaluate(async () => {
+    await new Promise((resolve) => {
+      const observer = new ResizeObserver(() => {
+        observer.disconnect();
+        resolve();
+      });
+      observer.observe(document.body);
+    });
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  });
+}
 
 /** FLORIN_SCREENSHOTS=<folder> keeps a picture of each view, at its full length, light and dark. */
 async function keepPictures(page, name, { width, height }) {
@@ -27,7 +41,7 @@ async function keepPictures(page, name, { width, height }) {
   await page.setViewportSize({ width, height: hasModal ? height : height + hidden });
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    await nextFrames(page);
+    await waitForRender(page);
     await page.screenshot({ path: `${process.env.FLORIN_SCREENSHOTS}/${name}.${width}.${colorScheme}.png` });
   }
 }
@@ -46,7 +60,7 @@ for (const language of LANGUAGES) {
           expect.soft(await page.locator('body').innerText(), view).not.toMatch(UNFINISHED);
           for (const screen of SCREENS) {
             await page.setViewportSize(screen);
-            await nextFrames(page);
+            await waitForRender(page);
             for (const fault of await page.evaluate(layoutFaults, textSize > 100))
               faults.push(`${view} at ${screen.width}: ${fault}`);
             if (process.env.FLORIN_SCREENSHOTS)
